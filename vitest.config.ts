@@ -1,0 +1,10 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+    test: {
+        include: ["{packages/core,apps/server,dev,apps/mobile/src/services}/**/*.test.ts"],
+        setupFiles: ["dev/test/seedPropertyTests.ts"],
+        testTimeout: 120_000,
+        hookTimeout: 120_000,
+    },
+});
