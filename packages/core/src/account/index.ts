@@ -1,0 +1,4 @@
+export * from "./account.contracts";
+export * from "./auth.contracts";
+export * from "./profile.contracts";
+export * from "./regionDefaults";

@@ -1,0 +1,3 @@
+export * from "./community.contracts";
+export * from "./media.contracts";
+export * from "./routePrivacy";

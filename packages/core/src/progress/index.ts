@@ -1,0 +1,3 @@
+export * from "./leaderboards.contracts";
+export * from "./plans.contracts";
+export * from "./progress.contracts";

@@ -1,0 +1,2 @@
+export * from "./duels.contracts";
+export * from "./push.contracts";

@@ -1,0 +1,4 @@
+// TODO: implement.
+import { defineContracts } from "../api/contract";
+
+export const pushContracts = defineContracts({});

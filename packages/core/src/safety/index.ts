@@ -1,0 +1,3 @@
+export * from "./contacts.contracts";
+export * from "./liveLocation.contracts";
+export * from "./phoneNumbers";

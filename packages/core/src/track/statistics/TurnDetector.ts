@@ -1,0 +1,57 @@
+import { getHeadingDeg, wrapDegrees } from "../../geo/geometry";
+import type { SharpTurn, TrackSample } from "../track";
+
+const MIN_ANGLE_DEG = 60;
+const LEG_LENGTH_M = 15;
+const MERGE_DISTANCE_M = 30;
+const MAX_TURN_COUNT = 5;
+
+export class TurnDetector {
+    private window: TrackSample[] = [];
+    private apexIndex = 0;
+    private closedTurns: SharpTurn[] = [];
+    private openTurn: { apex: TrackSample; angleDeg: number } | undefined;
+
+    addSample(sample: TrackSample): void {
+        const { window } = this;
+        window.push(sample);
+        const maxApexDistanceM = sample.distanceM - LEG_LENGTH_M;
+        for (
+            let apex = window[this.apexIndex];
+            apex && apex.distanceM <= maxApexDistanceM;
+            apex = window[++this.apexIndex]
+        ) {
+            while (apex.distanceM - (window[1] ?? apex).distanceM >= LEG_LENGTH_M) {
+                window.shift();
+                this.apexIndex--;
+            }
+            const entry = window[0] ?? apex;
+            if (apex.distanceM - entry.distanceM < LEG_LENGTH_M) continue;
+            const angleDeg = Math.abs(wrapDegrees(getHeadingDeg(apex, sample) - getHeadingDeg(entry, apex)));
+            if (angleDeg > MIN_ANGLE_DEG) this.addCandidate(apex, angleDeg);
+        }
+    }
+
+    endSpan(): void {
+        this.window = [];
+        this.apexIndex = 0;
+    }
+
+    /** Returns the sharpest turns, sharpest first. */
+    getTurns(): SharpTurn[] {
+        if (!this.openTurn) return this.closedTurns;
+        const { apex, angleDeg } = this.openTurn;
+        return [...this.closedTurns, { lat: apex.lat, lng: apex.lng, angleDeg }]
+            .sort((left, right) => right.angleDeg - left.angleDeg)
+            .slice(0, MAX_TURN_COUNT);
+    }
+
+    private addCandidate(apex: TrackSample, angleDeg: number): void {
+        if (this.openTurn && apex.distanceM - this.openTurn.apex.distanceM <= MERGE_DISTANCE_M) {
+            if (angleDeg <= this.openTurn.angleDeg) return;
+        } else {
+            this.closedTurns = this.getTurns();
+        }
+        this.openTurn = { apex, angleDeg };
+    }
+}
