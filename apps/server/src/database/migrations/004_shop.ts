@@ -1,0 +1,2 @@
+// TODO: implement.
+export const shopMigration = `SELECT 1`;

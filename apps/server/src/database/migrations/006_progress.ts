@@ -1,0 +1,2 @@
+// TODO: implement.
+export const progressMigration = `SELECT 1`;

@@ -1,0 +1,2 @@
+// TODO: implement.
+export const communityMigration = `SELECT 1`;

@@ -1,0 +1,22 @@
+import type { ActivityStats, ActivityType, Pause, UploadedActivity } from "@lapwing/core";
+import type { JSONColumnType } from "kysely";
+
+export type ActivitiesTables = {
+    activities: {
+        id: string;
+        userId: string;
+        type: ActivityType;
+        startedAt: Date;
+        endedAt: Date;
+        timeZone: string;
+        stats: JSONColumnType<ActivityStats>;
+        thumbnailPolylines: string[];
+        unrankedReason: UploadedActivity["unrankedReason"];
+    };
+    activityTracks: {
+        activityId: string;
+        encodedPoints: string;
+        pauses: JSONColumnType<Pause[]>;
+        isAutoPauseEnabled: boolean;
+    };
+};

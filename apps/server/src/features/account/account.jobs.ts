@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { PeriodicTask } from "../../context";
+
+export const accountTasks: Record<string, PeriodicTask> = {};

@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { PeriodicTask } from "../../context";
+
+export const duelsTasks: Record<string, PeriodicTask> = {};
