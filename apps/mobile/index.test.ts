@@ -1,0 +1,88 @@
+import type { LocationObject } from "expo-location";
+import type { TaskManagerTaskExecutor } from "expo-task-manager";
+import type { Services } from "./src/services/createServices";
+
+const START_TIME_MS = Date.UTC(2027, 0, 4, 8);
+const DEGREES_PER_METER = 1 / 111_195;
+const PROFILE = {
+    id: "0b0e7f0c-52a4-4a52-9d3e-6f1f1d6f7a10",
+    email: "ana@example.com",
+    displayName: "Ana",
+    avatarKey: null,
+    units: "km",
+    countryCode: "DE",
+    currency: "EUR",
+    timeZone: "UTC",
+    privacySeed: "seed",
+} as const;
+
+const mockStoredValues = new Map<string, string>();
+
+jest.mock("@react-native-async-storage/async-storage", () => ({
+    getItem: async (key: string) => mockStoredValues.get(key) ?? null,
+    setItem: async (key: string, value: string) => void mockStoredValues.set(key, value),
+    removeItem: async (key: string) => void mockStoredValues.delete(key),
+    getAllKeys: async () => [...mockStoredValues.keys()],
+}));
+jest.mock("@react-native-community/netinfo", () => ({
+    configure: jest.fn(),
+    addEventListener: (listener: (state: object) => void) => listener({ isConnected: false }),
+}));
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-localization", () => ({
+    getLocales: () => [{ languageTag: "en-GB" }],
+    getCalendars: () => [{ timeZone: "UTC" }],
+}));
+jest.mock("expo-location");
+jest.mock("expo-task-manager");
+jest.mock("./src/App", () => ({ App: "App" }));
+
+/** Evaluates the production entry in a new module registry, as a new process would, and renders nothing. */
+function launchHeadless() {
+    jest.resetModules();
+    require("./index");
+    const runTask: TaskManagerTaskExecutor = require("expo-task-manager").defineTask.mock.calls[0][1];
+    const services: Services = require("expo").registerRootComponent.mock.calls[0][0]().props.services;
+    const deliverLocations = (startSecond: number, endSecond: number) => {
+        jest.setSystemTime(START_TIME_MS + endSecond * 1000);
+        const locations = Array.from({ length: endSecond - startSecond }, (_, index) =>
+            buildLocation(startSecond + index),
+        );
+        return runTask({
+            data: { locations },
+            error: null,
+            executionInfo: { eventId: "1", taskName: "lapwing-location" },
+        });
+    };
+    return { services, deliverLocations };
+}
+
+/** A ride due north at 6 m/s. */
+function buildLocation(second: number): LocationObject {
+    const latitude = 51 + 6 * second * DEGREES_PER_METER;
+    return {
+        timestamp: START_TIME_MS + second * 1000,
+        coords: { latitude, longitude: 12, altitude: 100, accuracy: 5, altitudeAccuracy: 5, heading: 0, speed: 6 },
+    };
+}
+
+test("the production task records with frozen timers and no React tree, across two process deaths", async () => {
+    jest.useFakeTimers({ now: START_TIME_MS });
+    const firstLaunch = launchHeadless();
+    await firstLaunch.services.start();
+    await firstLaunch.services.stores.loadUserStores(PROFILE.id);
+    await firstLaunch.services.session.store.update({ profile: PROFILE });
+    await firstLaunch.services.recorder.startRecording("ride");
+    await firstLaunch.deliverLocations(0, 60);
+
+    const { deliverLocations } = launchHeadless();
+    await Promise.all([deliverLocations(60, 90), deliverLocations(90, 121)]);
+
+    const { services } = launchHeadless();
+    await services.start();
+    expect(services.recorder.store.getState().recording).toMatchObject({ isRecovered: true });
+    const activity = await services.activities.getRepository().readActivity(await services.recorder.finishRecording());
+    expect(activity?.points).toHaveLength(121);
+    expect(activity?.stats).toMatchObject({ distanceM: expect.closeTo(720, 0), movingSeconds: 120 });
+});

@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { AlarmAdapters } from "../alarm";
+
+export const alarmAdapters: AlarmAdapters = {};

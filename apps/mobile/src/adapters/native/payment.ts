@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { PaymentAdapters } from "../payment";
+
+export const paymentAdapters: PaymentAdapters = {};

@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { PhotoAdapters } from "../photo";
+
+export const photoAdapters: PhotoAdapters = {};

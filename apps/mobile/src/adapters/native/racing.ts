@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { RacingAdapters } from "../racing";
+
+export const racingAdapters: RacingAdapters = {};

@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { SafetyAdapters } from "../safety";
+
+export const safetyAdapters: SafetyAdapters = {};

@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { SharingAdapters } from "../sharing";
+
+export const sharingAdapters: SharingAdapters = {};

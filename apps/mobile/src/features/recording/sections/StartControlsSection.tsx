@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppButton } from "../../../components/AppButton";
+import { useAction } from "../../../hooks/useAction";
+import { useServices } from "../../../providers/servicesContext";
+import { useUserPreferences } from "../../../store/preferences.store";
+import { ActivityTypeChoice } from "../components/ActivityTypeChoice";
+
+type Props = { guidePolyline: string | null };
+
+export function StartControlsSection({ guidePolyline }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { recorder, preferences, adapters } = useServices();
+    const [type, setType] = useState(useUserPreferences().lastActivityType);
+    const start = useAction(async () => {
+        // A run records without the step sensor; it only lacks its cadence.
+        if (type === "run") await adapters.pedometer.requestPermission().catch(() => false);
+        await recorder.startRecording(type, guidePolyline);
+        await preferences.user.update({ lastActivityType: type });
+    });
+    return (
+        <>
+            <ActivityTypeChoice value={type} onChange={setType} />
+            <AppButton
+                label={t(`recording.start.${type}`)}
+                icon="play"
+                size="large"
+                isLoading={start.isPending}
+                onPress={start.mutate}
+            />
+        </>
+    );
+}

@@ -1,0 +1,3 @@
+export const challenges = {
+    title: "Challenges",
+};

@@ -1,0 +1,3 @@
+export const duels = {
+    title: "Duels",
+};

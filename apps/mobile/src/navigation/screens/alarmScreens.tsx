@@ -1,0 +1,6 @@
+import { AlarmsScreen } from "../../features/alarm/screens/AlarmsScreen";
+import { defineScreen } from "../defineScreen";
+
+export const alarmScreens = {
+    Alarms: defineScreen(AlarmsScreen, "alarm.title"),
+};

@@ -1,0 +1,6 @@
+import { EventsScreen } from "../../features/events/screens/EventsScreen";
+import { defineScreen } from "../defineScreen";
+
+export const eventScreens = {
+    Events: defineScreen(EventsScreen, "events.title"),
+};

@@ -1,0 +1,6 @@
+import { SettingsScreen } from "../../features/settings/screens/SettingsScreen";
+import { defineScreen } from "../defineScreen";
+
+export const settingsScreens = {
+    Settings: defineScreen(SettingsScreen, "settings.title"),
+};

@@ -1,0 +1,10 @@
+// TODO: implement.
+import type { BaseServices } from "../createBaseServices";
+import type { RecorderService } from "../recording/recorder.service";
+
+export class AccountService {
+    constructor(
+        readonly base: BaseServices,
+        _recorder: RecorderService,
+    ) {}
+}

@@ -1,0 +1,12 @@
+// TODO: implement.
+import type { BaseServices } from "../createBaseServices";
+import type { RecorderService } from "../recording/recorder.service";
+
+export class RacingService {
+    constructor(
+        readonly base: BaseServices,
+        _recorder: RecorderService,
+    ) {}
+
+    async start(): Promise<void> {}
+}
