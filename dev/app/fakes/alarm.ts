@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { AlarmAdapters } from "@lapwing/mobile/src/adapters/alarm";
+
+export const fakeAlarmAdapters: AlarmAdapters = {};

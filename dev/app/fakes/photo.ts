@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { PhotoAdapters } from "@lapwing/mobile/src/adapters/photo";
+
+export const fakePhotoAdapters: PhotoAdapters = {};

@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { RacingAdapters } from "@lapwing/mobile/src/adapters/racing";
+
+export const fakeRacingAdapters: RacingAdapters = {};

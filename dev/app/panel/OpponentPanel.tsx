@@ -1,0 +1,6 @@
+// TODO: implement.
+import type { ReactNode } from "react";
+
+export function OpponentPanel(): ReactNode {
+    return null;
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+import type { DemoWorld } from "./demoWorld";
+
+export async function seedEvents(_world: DemoWorld): Promise<void> {}
