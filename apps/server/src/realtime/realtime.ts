@@ -1,8 +1,11 @@
 // TODO: implement.
 import type { Logger } from "pino";
 
-export type Realtime = object;
+export type Realtime = {
+    /** Closes the sockets of a user on every process. */
+    disconnectUser(userId: string): void;
+};
 
 export function createRealtime(_options: { databaseUrl: string; logger: Logger }): Realtime {
-    return {};
+    return { disconnectUser: () => undefined };
 }

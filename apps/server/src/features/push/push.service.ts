@@ -5,5 +5,5 @@ import type { ServerContext } from "../../context";
 export async function queuePushMessage(
     _context: ServerContext,
     _userId: string,
-    _message: { kind: "segmentLost"; segmentId: string; segmentName: string; athleteName: string },
+    _message: { kind: "segmentLost"; segmentId: string; segmentName: string; athleteId: string },
 ): Promise<void> {}
