@@ -1,3 +1,4 @@
 export const leaderboards = {
     title: "Leaderboards",
+    ownName: "{{name}} (you)",
 };

@@ -14,4 +14,9 @@ CREATE TABLE blocks (
     PRIMARY KEY (user_id, blocked_user_id)
 );
 CREATE INDEX blocks_blocked_user ON blocks (blocked_user_id);
+
+-- pg_trgm ships with PostgreSQL and is a trusted extension, so the owner of the database can create it.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX users_name_prefix ON users (search_name COLLATE "C");
+CREATE INDEX users_name_trigrams ON users USING gin (search_name gin_trgm_ops);
 `;
