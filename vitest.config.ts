@@ -3,6 +3,7 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
     test: {
         include: ["{packages/core,apps/server,dev,apps/mobile/src/services}/**/*.test.ts"],
+        globalSetup: ["dev/test/globalSetup.ts"],
         setupFiles: ["dev/test/seedPropertyTests.ts"],
         testTimeout: 120_000,
         hookTimeout: 120_000,

@@ -1,4 +1,4 @@
-const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+const { transform, transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 module.exports = {
     preset: "jest-expo",
@@ -6,6 +6,7 @@ module.exports = {
     setupFiles: ["react-native-gesture-handler/jestSetup.js", "<rootDir>/test/setup.ts"],
     // Services import nothing from React Native, so Vitest runs their tests against the real server.
     testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/services/"],
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
         pattern.replace(
             "(.pnpm|",

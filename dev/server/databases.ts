@@ -42,11 +42,16 @@ async function ensureTemplateDatabase(client: pg.Client): Promise<string> {
     return name;
 }
 
-export async function createTemporaryDatabase(): Promise<{ url: string; drop(): Promise<void> }> {
+/** The database is migrated unless `isEmpty`. */
+export async function createTemporaryDatabase({ isEmpty = false } = {}): Promise<{
+    url: string;
+    drop(): Promise<void>;
+}> {
     const name = `lapwing_test_${randomBytes(8).toString("hex")}`;
-    await runOnDevDatabase(async (client) =>
-        client.query(`CREATE DATABASE ${name} TEMPLATE "${await ensureTemplateDatabase(client)}"`),
-    );
+    await runOnDevDatabase(async (client) => {
+        const templateName = isEmpty ? "template0" : await ensureTemplateDatabase(client);
+        await client.query(`CREATE DATABASE ${name} TEMPLATE "${templateName}" ENCODING 'UTF8'`);
+    });
     return {
         url: getDatabaseUrl(name),
         drop: () => runOnDevDatabase((client) => client.query(`DROP DATABASE ${name} WITH (FORCE)`)),
