@@ -42,6 +42,7 @@ const bundler = spawn(process.execPath, [expoCliPath, "start", "--web", "--local
     env: {
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
+        EXPO_NO_TYPESCRIPT_SETUP: "1",
         EXPO_UNSTABLE_HEADLESS: "1",
         BROWSER: "none",
         ...process.env,

@@ -17,12 +17,15 @@ type StoreDefinition<State> = { name: string; schema: z.ZodType<State>; initialS
 export class StoreRegistry {
     private readonly deviceLoaders: (() => Promise<void>)[] = [];
     private readonly userLoaders: ((userId: string | null) => Promise<void>)[] = [];
+    private readonly deviceResetters: (() => Promise<void>)[] = [];
+    private readonly eraseHandlers: (() => Promise<void>)[] = [];
 
     constructor(private readonly storage: KeyValueStorage) {}
 
     createDeviceStore<State extends object>(definition: StoreDefinition<State>): PersistedStore<State> {
         const { store, loadKey } = this.createPersistedStore(definition);
         this.deviceLoaders.push(() => loadKey(getDeviceKey(definition.name)));
+        this.deviceResetters.push(() => store.update(definition.initialState));
         return store;
     }
 
@@ -39,6 +42,21 @@ export class StoreRegistry {
 
     async loadUserStores(userId: string | null): Promise<void> {
         await Promise.all(this.userLoaders.map((loadStore) => loadStore(userId)));
+    }
+
+    /** `handleErase` runs after an account's deletion and before the stores reset, to undo what lives outside them. */
+    addEraseHandler(handleErase: () => Promise<void>): void {
+        this.eraseHandlers.push(handleErase);
+    }
+
+    /** Removes every key of `userId` and resets every device store. Call it while nobody is signed in. */
+    async eraseUserData(userId: string): Promise<void> {
+        await this.loadUserStores(null);
+        await Promise.allSettled(this.eraseHandlers.map((handleErase) => handleErase()));
+        for (const key of await this.storage.getAllKeys()) {
+            if (key.startsWith(getUserKey(userId, ""))) await this.storage.removeItem(key);
+        }
+        for (const resetStore of this.deviceResetters) await resetStore();
     }
 
     private createPersistedStore<State extends object>({
