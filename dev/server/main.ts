@@ -35,8 +35,10 @@ backend.clock.setTime(Math.max(Date.now(), Number(endedAt)));
 await backend.startJobs();
 const controlServer = await startControlServer(backend, { port: API_PORT + 1 });
 
-const expoCliPath = createRequire(import.meta.url).resolve("expo/bin/cli");
-const bundler = spawn(process.execPath, [expoCliPath, "start", "--web", "--localhost", "--port", APP_PORT], {
+const { resolve } = createRequire(import.meta.url);
+// Expo's hot reload calls Promise.withResolvers, which Node 20 lacks.
+const expoCommand = ["--require", resolve("core-js/stable/promise/with-resolvers"), resolve("expo/bin/cli")];
+const bundler = spawn(process.execPath, [...expoCommand, "start", "--web", "--localhost", "--port", APP_PORT], {
     cwd: DEV_DIRECTORY,
     stdio: ["ignore", "inherit", "inherit"],
     env: {

@@ -10,7 +10,13 @@ const LOCATION_LEVELS: PhoneState["locationLevel"][] = ["undetermined", "denied"
 
 type ToggleProps = {
     label: string;
-    name: "isOnline" | "isScreenLocked" | "isLocationPrecise" | "hasPedometer" | "isStorageFull";
+    name:
+        | "isOnline"
+        | "isScreenLocked"
+        | "isLocationPrecise"
+        | "hasPedometer"
+        | "hasNotificationPermission"
+        | "isStorageFull";
 };
 
 function PhoneToggle({ label, name }: ToggleProps): ReactNode {
@@ -41,6 +47,7 @@ export function PermissionControls(): ReactNode {
                 </select>
             </label>
             <PhoneToggle label="Precise location" name="isLocationPrecise" />
+            <PhoneToggle label="Notifications" name="hasNotificationPermission" />
             <PhoneToggle label="Step sensor" name="hasPedometer" />
         </>
     );

@@ -15,8 +15,9 @@ export class LocationService {
     private readonly consumerNames = new Set<string>();
     private readonly fixHandlers: FixHandler[] = [];
     private readonly mutex = new Mutex();
+    private hasStartedUpdates = false;
 
-    constructor(private readonly adapters: Pick<PlatformAdapters, "location" | "clock">) {}
+    constructor(private readonly adapters: Pick<PlatformAdapters, "location" | "lifecycle" | "clock">) {}
 
     /** Android stops timers in the background, so periodic work must run from `handleFixes`. */
     addFixHandler(handleFixes: FixHandler): void {
@@ -32,14 +33,20 @@ export class LocationService {
         }
     }
 
-    /** Restarts updates, because a registered task can be silent after a force quit. Foreground only. */
+    /**
+     * Restarts updates, because a registered task can be silent after a force quit. Android refuses a start in the
+     * background, so there it only joins updates that this process already started.
+     */
     acquireUpdates(consumerName: string): Promise<void> {
         return this.mutex.runExclusive(async () => {
-            await this.adapters.location.stopUpdates();
-            await this.adapters.location.startUpdates({
-                title: i18n.t("recording.notificationTitle"),
-                body: i18n.t("recording.notificationBody"),
-            });
+            if (!this.hasStartedUpdates || this.adapters.lifecycle.isForeground()) {
+                await this.stopUpdates();
+                await this.adapters.location.startUpdates({
+                    title: i18n.t("recording.notificationTitle"),
+                    body: i18n.t("recording.notificationBody"),
+                });
+                this.hasStartedUpdates = true;
+            }
             this.consumerNames.add(consumerName);
         });
     }
@@ -56,7 +63,7 @@ export class LocationService {
 
     stopUnusedUpdates(): Promise<void> {
         return this.mutex.runExclusive(async () => {
-            if (this.consumerNames.size === 0) await this.adapters.location.stopUpdates();
+            if (this.consumerNames.size === 0) await this.stopUpdates();
         });
     }
 
@@ -86,6 +93,11 @@ export class LocationService {
         const knownFix = await this.getLastKnownFix();
         if (knownFix && this.adapters.clock.now() - knownFix.t < MAX_RECENT_FIX_AGE_MS) return knownFix;
         return (await this.requestFix()) ?? knownFix;
+    }
+
+    private stopUpdates(): Promise<void> {
+        this.hasStartedUpdates = false;
+        return this.adapters.location.stopUpdates();
     }
 
     private rememberFix(fix: TrackPoint | null | undefined): void {

@@ -9,7 +9,6 @@ import { createAuthRoutes } from "./auth/auth.routes";
 import { createChallengesRoutes } from "./challenges/challenges.routes";
 import { createCommunityRoutes } from "./community/community.routes";
 import { createContactsRoutes } from "./contacts/contacts.routes";
-import { duelsTasks } from "./duels/duels.jobs";
 import { createDuelsRoutes } from "./duels/duels.routes";
 import { createEventsRoutes } from "./events/events.routes";
 import { createFriendsRoutes } from "./friends/friends.routes";
@@ -56,7 +55,6 @@ export const periodicTasks: Record<string, PeriodicTask> = {
     ...authTasks,
     ...liveLocationTasks,
     ...shopTasks,
-    ...duelsTasks,
     ...pushTasks,
     ...mediaTasks,
     ...accountTasks,

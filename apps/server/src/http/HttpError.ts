@@ -1,3 +1,5 @@
+import type { z } from "zod";
+
 type HttpErrorOptions = {
     status: number;
     /** A stable snake_case identifier that clients branch on. */
@@ -28,4 +30,14 @@ export function createNotFoundError(resourceName: string, id: string): HttpError
 
 export function createUnauthorizedError(message: string): HttpError {
     return new HttpError(message, { status: 401, code: "unauthorized", userMessage: "Please sign in again." });
+}
+
+export function createValidationError({ issues }: z.ZodError): HttpError {
+    const fields = Object.fromEntries(issues.slice(0, 20).map((issue) => [issue.path.join("."), issue.message]));
+    return new HttpError(`invalid fields=${Object.keys(fields).join(",")}`, {
+        status: 400,
+        code: "invalid_input",
+        userMessage: "Some of those details aren't valid. Please check them and try again.",
+        fields,
+    });
 }

@@ -9,7 +9,7 @@ import type { Logger } from "pino";
 import { z } from "zod";
 import type { ServerContext } from "../context";
 import { createErrorHandler } from "./errorHandler";
-import { HttpError } from "./HttpError";
+import { createValidationError, HttpError } from "./HttpError";
 import type { RouteHandlers } from "./routeHandlers";
 
 const DEFAULT_MAX_BODY_BYTES = 32_000;
@@ -101,14 +101,4 @@ function getClientAddress({ ip = "" }: Request): string {
     if (!ipaddr.IPv6.isValid(ip)) return ip;
     const address = ipaddr.process(ip);
     return String(address.kind() === "ipv4" ? address : ipaddr.IPv6.networkAddressFromCIDR(`${ip}/64`));
-}
-
-function createValidationError({ issues }: z.ZodError): HttpError {
-    const fields = Object.fromEntries(issues.slice(0, 20).map((issue) => [issue.path.join("."), issue.message]));
-    return new HttpError(`invalid fields=${Object.keys(fields).join(",")}`, {
-        status: 400,
-        code: "invalid_input",
-        userMessage: "Some of those details aren't valid. Please check them and try again.",
-        fields,
-    });
 }

@@ -7,7 +7,7 @@ import { HttpError } from "./HttpError";
 /** Express and its body parser mark a malformed request with a 4xx `status`. */
 const clientErrorSchema = z.object({ status: z.int().min(400).max(499) });
 
-function convertToHttpError(error: unknown): HttpError {
+export function convertToHttpError(error: unknown): HttpError {
     if (error instanceof HttpError) return error;
     const status = clientErrorSchema.safeParse(error).data?.status ?? 500;
     if (status === 413) {

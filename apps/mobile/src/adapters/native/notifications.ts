@@ -5,6 +5,16 @@ import type { NotificationsAdapter } from "../notifications";
 
 const CHANNEL_ID = "racing";
 
+// In the foreground the app shows its own dialogs, and a banner would cover SOS.
+Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+        shouldShowBanner: false,
+        shouldShowList: false,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+    }),
+});
+
 async function ensureChannel(): Promise<void> {
     if (Platform.OS !== "android") return;
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {

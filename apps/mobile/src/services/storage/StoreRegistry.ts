@@ -2,7 +2,8 @@ import { Mutex } from "async-mutex";
 import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { KeyValueStorage } from "../../adapters/storage";
-import { getDeviceKey, getUserKey, openStoredValue, type StoredValue } from "./storedValue";
+import { openMirroredValue } from "./mirroredValue";
+import { getDeviceKey, getUserKey, type StoredValue } from "./storedValue";
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, "setState">;
 
@@ -73,7 +74,7 @@ export class StoreRegistry {
         return {
             loadKey: (key) =>
                 mutex.runExclusive(async () => {
-                    const nextValue = key ? openStoredValue(this.storage, key, schema) : null;
+                    const nextValue = key ? openMirroredValue(this.storage, key, schema) : null;
                     const state = (await nextValue?.read()) ?? initialState;
                     storedValue = nextValue;
                     setState(state, true);

@@ -1,4 +1,0 @@
-// TODO: implement.
-import type { PeriodicTask } from "../../context";
-
-export const duelsTasks: Record<string, PeriodicTask> = {};
