@@ -10,7 +10,7 @@ import { useOpenAppSettings } from "../../../hooks/useOpenAppSettings";
 
 type Blocker = "undetermined" | "denied" | "approximate" | "serviceDisabled";
 
-function findBlocker({ level, isPrecise, isServiceEnabled }: LocationPermission): Blocker | null {
+export function findLocationBlocker({ level, isPrecise, isServiceEnabled }: LocationPermission): Blocker | null {
     if (!isServiceEnabled) return "serviceDisabled";
     if (level === "undetermined" || level === "denied") return level;
     return isPrecise ? null : "approximate";
@@ -30,7 +30,7 @@ export function LocationGate({ isBypassed, children }: Props): ReactNode {
     return (
         <AsyncContent query={useLocationPermission()}>
             {(permission) => {
-                const blocker = findBlocker(permission);
+                const blocker = findLocationBlocker(permission);
                 if (!blocker || isBypassed) return children;
                 const onPress =
                     blocker === "undetermined" ? () => requestPermission.mutate("foreground") : openAppSettings;
@@ -55,7 +55,7 @@ export function LocationWarning(): ReactNode {
     const { t } = useTranslation();
     const permission = useLocationPermission().data;
     const action = { label: t("common.openSettings"), onPress: useOpenAppSettings() };
-    const blocker = permission && findBlocker(permission);
+    const blocker = permission && findLocationBlocker(permission);
     if (blocker) return <NoticeBanner message={t(`recording.access.${blocker}.message`)} action={action} />;
     return (
         permission?.level === "foreground" && (
