@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { defineContracts } from "../api/contract";
 import { emptySchema, idParamsSchema, idSchema, latLngSchema, timeMsSchema, timeZoneSchema } from "../api/schemas";
+import { getPeriod } from "../time/periods";
 import { ACTIVITY_TYPES, MAX_POINT_COUNT, type ActivityStats } from "./track";
 
 const MAX_PAUSE_COUNT = 5000;
@@ -44,6 +45,24 @@ const uploadedActivitySchema = activitySummarySchema.extend({
 });
 export type UploadedActivity = z.infer<typeof uploadedActivitySchema>;
 
+/** Returns the first day of the local month in which an activity started, as `yyyy-MM-dd`. */
+export function getActivityMonth({ startedAtMs, timeZone }: Pick<ActivityHeader, "startedAtMs" | "timeZone">): string {
+    return getPeriod("month", startedAtMs, timeZone).startDate;
+}
+
+/** `month` lets a phone find the activity in its history without a search. */
+const activityDeletionSchema = z.object({ id: idSchema, month: z.string() });
+export type ActivityDeletion = z.infer<typeof activityDeletionSchema>;
+
+const activityChangesSchema = z.object({
+    activities: z.array(activitySummarySchema),
+    deletions: z.array(activityDeletionSchema),
+    /** The `afterChangeNumber` of the next request. */
+    lastChangeNumber: z.int(),
+    hasMore: z.boolean(),
+});
+export type ActivityChanges = z.infer<typeof activityChangesSchema>;
+
 export const activitiesContracts = defineContracts({
     createActivity: {
         method: "post",
@@ -52,6 +71,13 @@ export const activitiesContracts = defineContracts({
         body: recordedActivitySchema,
         maxBodyBytes: MAX_UPLOAD_BYTES,
         response: uploadedActivitySchema,
+    },
+    listActivityChanges: {
+        method: "get",
+        path: "/activities",
+        summary: "List the own uploads and deletions after a change number, oldest first",
+        query: z.object({ afterChangeNumber: z.coerce.number<number>().int().min(0).default(0) }),
+        response: activityChangesSchema,
     },
     getActivity: {
         method: "get",
@@ -70,7 +96,7 @@ export const activitiesContracts = defineContracts({
     deleteActivity: {
         method: "delete",
         path: "/activities/:id",
-        summary: "Delete an own activity and revert what it earned",
+        summary: "Delete an own activity, revert what it earned, and refuse later uploads of its id",
         params: idParamsSchema,
         response: emptySchema,
     },

@@ -3,10 +3,13 @@ import { TrackAccumulator, type SampleListener } from "./statistics/TrackAccumul
 import type { ActivityStats, Track, TrackSample } from "./track";
 
 const THUMBNAIL_POINT_COUNT = 80;
+/** These bound a thumbnail's size and its simplification time, which is quadratic on a zigzag. */
+const MAX_THUMBNAIL_SPAN_COUNT = 40;
+const MAX_THUMBNAIL_INPUT_COUNT = 2000;
 
 export type TrackAnalysis = {
     stats: ActivityStats;
-    /** The kept, moving fixes, split at each pause and long gap. */
+    /** The kept, moving fixes, split at each pause, long gap and jump. */
     spans: TrackSample[][];
 };
 
@@ -23,11 +26,22 @@ export function analyzeTrack(track: Track): TrackAnalysis {
         if (isSpanStart) spans.push([]);
         spans.at(-1)?.push(sample);
     });
-    return { stats, spans: spans.filter((span) => span.length > 1) };
+    return { stats, spans: spans.filter((span) => getSpanLengthM(span) > 0) };
+}
+
+function getSpanLengthM(span: TrackSample[]): number {
+    return (span.at(-1)?.distanceM ?? 0) - (span[0]?.distanceM ?? 0);
 }
 
 export function encodeThumbnailPolylines({ spans }: TrackAnalysis): string[] {
-    return encodeSimplifiedPaths(spans, THUMBNAIL_POINT_COUNT);
+    const longestSpans = [...spans]
+        .sort((left, right) => getSpanLengthM(right) - getSpanLengthM(left))
+        .slice(0, MAX_THUMBNAIL_SPAN_COUNT);
+    const stride = Math.ceil(longestSpans.reduce((count, span) => count + span.length, 0) / MAX_THUMBNAIL_INPUT_COUNT);
+    const paths = spans
+        .filter((span) => longestSpans.includes(span))
+        .map((span) => span.filter((_, index) => index % stride === 0 || index === span.length - 1));
+    return encodeSimplifiedPaths(paths, THUMBNAIL_POINT_COUNT);
 }
 
 export function sumStat(

@@ -98,7 +98,8 @@ export function decodePoints(text: string): TrackPoint[] {
             speedMps: null,
             steps: null,
         };
-        let isInRange = mask >= 0 && Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180;
+        let isInRange =
+            mask >= 0 && mask < 2 ** OPTIONAL_FIELDS.length && Math.abs(point.lat) <= 90 && Math.abs(point.lng) <= 180;
         for (const { name, scale, flag } of OPTIONAL_FIELDS) {
             if ((mask & flag) === 0) continue;
             const value = (state[name] += readInteger()) / scale;

@@ -3,16 +3,26 @@ import { MINUTE_MS, SECOND_MS } from "../../time/durations";
 import { MAX_ACCURACY_M, type TrackPoint } from "../track";
 
 const MAX_GAP_MS = 10 * MINUTE_MS;
-const SPIKE_DETOUR_M = 20;
+/** How many fixes must agree to start a line, and to move it to a position that the athlete cannot have reached. */
+const START_FIX_COUNT = 3;
+const JUMP_FIX_COUNT = 10;
+/** A first fix is a cached one when its edge is this many times as long as the next. */
+const STALE_EDGE_RATIO = 3;
+const SPIKE_DETOUR_RATIO = 1.25;
+const SPIKE_DETOUR_M = 10;
 
 export type FixSink = { addFix(fix: TrackPoint): void; endSpan(): void };
 
 /** Drops inaccurate, repeated and implausible fixes, and passes the others on with a delay of one fix. */
-export class FixFilter {
+export class FixFilter implements FixSink {
     private lastTimeMs = -Infinity;
-    private reference: TrackPoint | undefined;
-    /** The fixes after `reference`, or the candidates for it, that later fixes have yet to confirm. */
-    private unconfirmed: TrackPoint[] = [];
+    private passedFix: TrackPoint | undefined;
+    private passedSpeedMps = 0;
+    /** The end of the line. The next fix tells whether it is a spike. */
+    private heldFix: TrackPoint | undefined;
+    private heldEdgeM = 0;
+    /** Consecutive fixes that agree with each other, but do not continue the line. */
+    private candidates: TrackPoint[] = [];
 
     constructor(
         private readonly maxSpeedMps: number,
@@ -20,59 +30,82 @@ export class FixFilter {
     ) {}
 
     addFix(fix: TrackPoint): void {
-        if ((fix.accuracyM ?? 0) > MAX_ACCURACY_M || fix.t <= this.lastTimeMs) return;
+        const hasPosition = fix.lat !== 0 || fix.lng !== 0;
+        if (!hasPosition || (fix.accuracyM ?? 0) > MAX_ACCURACY_M || fix.t <= this.lastTimeMs) return;
+        if (fix.t - (this.heldFix?.t ?? this.lastTimeMs) > MAX_GAP_MS) this.endSpan();
         this.lastTimeMs = fix.t;
-        if (fix.t - (this.unconfirmed.at(-1)?.t ?? fix.t) > MAX_GAP_MS) this.endSpan();
 
-        const held = this.unconfirmed[0];
-        if (!this.reference || !held) {
+        const { heldFix } = this;
+        const edgeM = heldFix ? getDistanceM(heldFix, fix) : Infinity;
+        const candidate = this.candidates.at(-1);
+        const candidateEdgeM = candidate ? getDistanceM(candidate, fix) : Infinity;
+        if (candidateEdgeM < edgeM && this.isReachable(candidate, fix, candidateEdgeM)) {
             this.addCandidate(fix);
-        } else if (isSpike(this.reference, held, fix)) {
-            this.unconfirmed[0] = fix;
-        } else if (this.isReachable(held, fix)) {
-            this.confirmFix(held);
-            this.unconfirmed[0] = fix;
+        } else if (this.isReachable(heldFix, fix, edgeM)) {
+            if (candidate) this.candidates = [];
+            this.extendLine(fix, edgeM);
+        } else {
+            this.candidates = [fix];
         }
     }
 
     endSpan(): void {
-        const [first, second] = this.unconfirmed;
-        if (this.reference || (first && second && this.isReachable(first, second))) {
-            for (const fix of this.unconfirmed) this.confirmFix(fix);
-        }
-        this.reference = undefined;
-        this.unconfirmed = [];
+        if (!this.heldFix && this.candidates.length > 1) this.acceptCandidates();
+        if (this.heldFix) this.sink.addFix(this.heldFix);
+        this.passedFix = this.heldFix = undefined;
+        this.candidates = [];
         this.sink.endSpan();
     }
 
-    /** A fix becomes the reference only once the next two agree with it; a bad one would lock good ones out. */
     private addCandidate(fix: TrackPoint): void {
-        const [first, second] = this.unconfirmed;
-        if (!first || !second) {
-            this.unconfirmed.push(fix);
+        const { candidates, heldFix, passedFix } = this;
+        if (candidates.push(fix) === START_FIX_COUNT && hasStaleStart(candidates)) candidates.shift();
+        const [first = fix] = candidates;
+        const isJump = heldFix && !this.isReachable(passedFix, first, getDistanceM(passedFix ?? first, first));
+        if (candidates.length >= (isJump ? JUMP_FIX_COUNT : START_FIX_COUNT)) this.acceptCandidates();
+    }
+
+    /** Drops the held fix, which the candidates contradict. A jump that remains ends the span and adds no distance. */
+    private acceptCandidates(): void {
+        this.heldFix = undefined;
+        for (const fix of this.candidates.splice(0)) {
+            const previous = this.heldFix ?? this.passedFix;
+            const edgeM = getDistanceM(previous ?? fix, fix);
+            if (!this.isReachable(previous, fix, edgeM)) {
+                this.passedFix = undefined;
+                this.sink.endSpan();
+            }
+            this.extendLine(fix, edgeM);
+        }
+    }
+
+    private extendLine(fix: TrackPoint, edgeM: number): void {
+        const { passedFix, heldFix, heldEdgeM } = this;
+        this.heldFix = fix;
+        this.heldEdgeM = edgeM;
+        if (!heldFix) return;
+        if (passedFix && this.isSpike(passedFix, fix, heldEdgeM + edgeM)) {
+            this.heldEdgeM = getDistanceM(passedFix, fix);
             return;
         }
-        const isNear = getDistanceM(first, second) <= MAX_ACCURACY_M + 3 * getDistanceM(second, fix);
-        if (isNear && this.isReachable(first, second) && this.isReachable(second, fix)) {
-            this.confirmFix(first);
-            this.confirmFix(second);
-            this.unconfirmed = [fix];
-        } else {
-            this.unconfirmed = [second, fix];
-        }
+        this.passedSpeedMps = passedFix ? (heldEdgeM * SECOND_MS) / (heldFix.t - passedFix.t) : 0;
+        this.passedFix = heldFix;
+        this.sink.addFix(heldFix);
     }
 
-    private confirmFix(fix: TrackPoint): void {
-        this.reference = fix;
-        this.sink.addFix(fix);
+    /** A real corner also makes a detour, but at the speed that the athlete already had. */
+    private isSpike(before: TrackPoint, after: TrackPoint, detourM: number): boolean {
+        const limitM = (detourM - SPIKE_DETOUR_M) / SPIKE_DETOUR_RATIO;
+        const expectedM = (this.passedSpeedMps * (after.t - before.t)) / SECOND_MS;
+        return expectedM < limitM && getDistanceM(before, after) < limitM;
     }
 
-    private isReachable(from: TrackPoint, to: TrackPoint): boolean {
-        return getDistanceM(from, to) <= (this.maxSpeedMps * (to.t - from.t)) / SECOND_MS;
+    private isReachable(from: TrackPoint | undefined, to: TrackPoint, distanceM: number): boolean {
+        return from !== undefined && distanceM <= (this.maxSpeedMps * (to.t - from.t)) / SECOND_MS;
     }
 }
 
-function isSpike(before: TrackPoint, fix: TrackPoint, after: TrackPoint): boolean {
-    if (after.t - before.t > 5 * SECOND_MS) return false;
-    return getDistanceM(before, fix) + getDistanceM(fix, after) > 2 * getDistanceM(before, after) + SPIKE_DETOUR_M;
+function hasStaleStart([first, second, third]: TrackPoint[]): boolean {
+    if (!first || !second || !third) return false;
+    return getDistanceM(first, second) > MAX_ACCURACY_M + STALE_EDGE_RATIO * getDistanceM(second, third);
 }
