@@ -1,5 +1,5 @@
 import type { ActivityStats, ActivityType, Pause, UploadedActivity } from "@lapwing/core";
-import type { JSONColumnType } from "kysely";
+import type { Generated, JSONColumnType } from "kysely";
 
 export type ActivitiesTables = {
     activities: {
@@ -12,7 +12,9 @@ export type ActivitiesTables = {
         stats: JSONColumnType<ActivityStats>;
         thumbnailPolylines: string[];
         unrankedReason: UploadedActivity["unrankedReason"];
+        changeNumber: Generated<number>;
     };
+    activityTombstones: { userId: string; id: string; month: string | null; changeNumber: Generated<number> };
     activityTracks: {
         activityId: string;
         encodedPoints: string;

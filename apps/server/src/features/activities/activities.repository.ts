@@ -6,21 +6,42 @@ import {
     type TrackSample,
     type UploadedActivity,
 } from "@lapwing/core";
+import type { Selectable } from "kysely";
 import type { Database } from "../../database/connection";
+import type { Tables } from "../../database/tables";
 import { createNotFoundError } from "../../http/HttpError";
 
 export type OwnedActivity = UploadedActivity & { userId: string };
 export type AnalyzedActivity = OwnedActivity & { spans: TrackSample[][] };
 
-/** @throws HttpError 404 unless `userId` owns the activity. */
-export async function getActivity(database: Database, userId: string, activityId: string): Promise<OwnedActivity> {
-    const { startedAt, endedAt, ...row } = await database
+export function convertActivityRow({
+    startedAt,
+    endedAt,
+    changeNumber,
+    ...row
+}: Selectable<Tables["activities"]>): OwnedActivity {
+    return { ...row, startedAtMs: startedAt.getTime(), endedAtMs: endedAt.getTime() };
+}
+
+export async function findActivity(
+    database: Database,
+    userId: string,
+    activityId: string,
+): Promise<OwnedActivity | undefined> {
+    const row = await database
         .selectFrom("activities")
         .selectAll()
         .where("id", "=", activityId)
         .where("userId", "=", userId)
-        .executeTakeFirstOrThrow(() => createNotFoundError("activity", activityId));
-    return { ...row, startedAtMs: startedAt.getTime(), endedAtMs: endedAt.getTime() };
+        .executeTakeFirst();
+    return row && convertActivityRow(row);
+}
+
+/** @throws HttpError 404 unless `userId` owns the activity. */
+export async function getActivity(database: Database, userId: string, activityId: string): Promise<OwnedActivity> {
+    const activity = await findActivity(database, userId, activityId);
+    if (!activity) throw createNotFoundError("activity", activityId);
+    return activity;
 }
 
 /** @throws HttpError 404 unless `userId` owns the activity. */

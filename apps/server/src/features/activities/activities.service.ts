@@ -3,6 +3,7 @@ import {
     DAY_MS,
     decodePoints,
     encodeThumbnailPolylines,
+    getActivityMonth,
     isTooFastToRank,
     MAX_POINT_COUNT,
     TrackFormatError,
@@ -11,9 +12,16 @@ import {
     type UploadedActivity,
 } from "@lapwing/core";
 import type { ServerContext } from "../../context";
-import { HttpError } from "../../http/HttpError";
+import { createNotFoundError, HttpError } from "../../http/HttpError";
 import { lockUser } from "../profile/users.repository";
-import { getActivity, hasRankedOverlap, insertActivity, type AnalyzedActivity } from "./activities.repository";
+import {
+    findActivity,
+    getActivity,
+    hasRankedOverlap,
+    insertActivity,
+    type AnalyzedActivity,
+} from "./activities.repository";
+import { hasTombstone, insertTombstone } from "./activityChanges.repository";
 import { applyActivityEffects, revertActivityEffects } from "./activityEffects";
 
 const MAX_CLOCK_SKEW_MS = DAY_MS;
@@ -31,6 +39,13 @@ export async function saveActivity(
 
     return context.database.transaction().execute(async (transaction) => {
         await lockUser(transaction, userId);
+        if (await hasTombstone(transaction, userId, upload.id)) {
+            throw new HttpError(`activityId=${upload.id} has a tombstone`, {
+                status: 410,
+                code: "activity_deleted",
+                userMessage: "This activity was deleted from your account.",
+            });
+        }
         const activity: AnalyzedActivity & RecordedActivity = {
             ...upload,
             ...analysis,
@@ -47,13 +62,18 @@ export async function saveActivity(
     });
 }
 
+/** Leaves a tombstone even for an unknown id, whose upload can still be in transit. @throws HttpError 404 for that id. */
 export async function deleteActivity(context: ServerContext, userId: string, activityId: string): Promise<void> {
-    await context.database.transaction().execute(async (transaction) => {
+    const isDeleted = await context.database.transaction().execute(async (transaction) => {
         await lockUser(transaction, userId);
-        const activity = await getActivity(transaction, userId, activityId);
+        const activity = await findActivity(transaction, userId, activityId);
+        await insertTombstone(transaction, { userId, id: activityId, month: activity && getActivityMonth(activity) });
+        if (!activity) return false;
         if (!activity.unrankedReason) await revertActivityEffects({ ...context, database: transaction }, activity);
         await transaction.deleteFrom("activities").where("id", "=", activityId).execute();
+        return true;
     });
+    if (!isDeleted) throw createNotFoundError("activity", activityId);
 }
 
 function parsePoints(encodedPoints: string): TrackPoint[] {
