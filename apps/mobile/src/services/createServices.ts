@@ -40,7 +40,7 @@ export function createServices(adapters: PlatformAdapters, apiUrl: string): Serv
     const safety = new SafetyService(base, contacts);
     const shop = new ShopService(base);
     const racing = new RacingService(base, recorder);
-    const community = new CommunityService(base);
+    const community = new CommunityService(base, activities);
     const alarm = new AlarmService(base, recorder);
     const account = new AccountService(base, recorder);
 
@@ -49,6 +49,7 @@ export function createServices(adapters: PlatformAdapters, apiUrl: string): Serv
         await base.stores.loadUserStores(base.session.getUserId());
         await recorder.start();
         await Promise.all([safety.start(), racing.start(), alarm.start()]);
+        await account.start();
         base.connection.start();
         runInBackground("stopUnusedUpdates", base.location.stopUnusedUpdates());
     }
