@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { createMediaDirectory } from "@lapwing/server/adapters/mediaDirectory";
 import { DEV_DATABASE_URL, runOnDevDatabase } from "./databases";
 import { seedDemoData } from "./demo/seedDemoData";
+import { restoreFakePayments } from "./restoreFakePayments";
 import { startControlServer } from "./startControlServer";
 import { startDevBackend } from "./startDevBackend";
 
@@ -23,6 +24,7 @@ const backend = await startDevBackend({
     databaseUrl: DEV_DATABASE_URL,
     mediaDirectory: createMediaDirectory(join(DEV_DIRECTORY, "media")),
 });
+await restoreFakePayments(backend);
 await seedDemoData(backend);
 
 // Fast playback moved the clock ahead in an earlier run. Going back would make new activities overlap old ones.
