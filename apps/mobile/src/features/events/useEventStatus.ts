@@ -1,8 +1,8 @@
-import { MINUTE_MS, type ScheduledEvent } from "@lapwing/core";
+import type { ScheduledEvent } from "@lapwing/core";
 import { useNow } from "../../hooks/useNow";
 
 export function useEventStatus(event: ScheduledEvent): "started" | "joined" | "full" | "open" {
-    if (event.startsAtMs <= useNow(MINUTE_MS)) return "started";
+    if (event.startsAtMs <= useNow()) return "started";
     if (event.hasJoined) return "joined";
     return event.participantCount < event.capacity ? "open" : "full";
 }
