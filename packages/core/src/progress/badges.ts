@@ -68,3 +68,7 @@ export const BADGES: Record<BadgeCode, Badge> = {
     weekStreak: { target: 7, updateCounter: (_, { longestStreakDayCount }) => longestStreakDayCount },
     level10: { target: 10, updateCounter: (_, { level }) => level },
 };
+
+export function listLockedBadgeCodes(earnedBadges: readonly { code: BadgeCode }[]): BadgeCode[] {
+    return BADGE_CODES.filter((code) => !earnedBadges.some((badge) => badge.code === code));
+}

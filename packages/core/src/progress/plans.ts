@@ -7,7 +7,7 @@ export type PlanCode = (typeof PLAN_CODES)[number];
 export type PlanSession = { index: number; week: number; distanceM: number };
 export type PlanTemplate = { type: ActivityType; weekCount: number; sessions: PlanSession[] };
 
-/** Allows for GPS error, and for a distance that is shown rounded to a tenth of a mile. */
+/** Allows for GPS error on a route of exactly the session's distance. */
 const MIN_SESSION_FRACTION = 0.95;
 
 function definePlan(type: ActivityType, weeklyDistancesKm: number[][]): PlanTemplate {
