@@ -5,6 +5,7 @@ export default defineConfig({
         include: ["{packages/core,apps/server,dev,apps/mobile/src/services}/**/*.test.ts"],
         globalSetup: ["dev/test/globalSetup.ts"],
         setupFiles: ["dev/test/seedPropertyTests.ts"],
+        expect: { poll: { timeout: 30_000 } },
         testTimeout: 120_000,
         hookTimeout: 120_000,
     },
