@@ -128,9 +128,9 @@ export class PhonePage {
     }
 
     /** Fails on a serious axe violation. With `SCREENSHOTS=1` it also saves the screen at two sizes, light and dark. */
-    async checkScreen(name: string) {
+    async checkScreen(name: string, rootSelector = ".phone") {
         const { page } = this;
-        await this.expectAccessible(name);
+        await this.expectAccessible(name, rootSelector);
         if (!process.env.SCREENSHOTS) return;
         const originalSize = page.viewportSize()!;
         for (const colorScheme of ["dark", "light"] as const) {
@@ -147,9 +147,9 @@ export class PhonePage {
         await page.setViewportSize(originalSize);
     }
 
-    private async expectAccessible(name: string) {
+    private async expectAccessible(name: string, rootSelector: string) {
         const { violations } = await new AxeBuilder({ page: this.page })
-            .include(".phone")
+            .include(rootSelector)
             .setLegacyMode()
             .options({ resultTypes: ["violations"] })
             .analyze();

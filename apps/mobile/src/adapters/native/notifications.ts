@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 import { i18n } from "../../i18n/i18n";
 import type { NotificationsAdapter } from "../notifications";
 
-const CHANNEL_ID = "racing";
+const CHANNEL_ID = "alerts";
 
 // In the foreground the app shows its own dialogs, and a banner would cover SOS.
 Notifications.setNotificationHandler({
@@ -18,7 +18,7 @@ Notifications.setNotificationHandler({
 async function ensureChannel(): Promise<void> {
     if (Platform.OS !== "android") return;
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: i18n.t("common.tabs.Race"),
+        name: i18n.t("common.alertsChannel"),
         importance: Notifications.AndroidImportance.HIGH,
     });
 }

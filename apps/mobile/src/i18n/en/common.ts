@@ -1,5 +1,6 @@
 export const common = {
     appName: "Lapwing",
+    alertsChannel: "Alerts",
     back: "Back",
     cancel: "Cancel",
     close: "Close",
