@@ -17,7 +17,7 @@ type Landscape = {
 const LANDSCAPES = {
     "Sunrise lake": {
         sky: ["#7FA8D9", "#FFD3A1"],
-        sun: { x: 760, y: 330 },
+        sun: { x: 470, y: 330 },
         ridges: ["#B59AB5", "#7C7BA3", "#44547E"],
         ground: "#1C2B45",
         foreground: "lake",

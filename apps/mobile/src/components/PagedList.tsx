@@ -19,6 +19,8 @@ type Props<Item> = {
     empty: EmptyStateContent;
     /** Scrolls with the list, and stays in every state. */
     header?: ReactNode;
+    /** Shows the empty and error states in their small form, for a list under a tall header. */
+    isCompact?: boolean;
 };
 
 /** A virtualized list that loads the next page near its end. Put it in a `ScreenContainer` with `hasOwnScrolling`. */
@@ -30,6 +32,7 @@ export function PagedList<Item>({
     getItemType,
     empty,
     header,
+    isCompact,
 }: Props<Item>): ReactNode {
     const loadNextPage = (): void => {
         if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -54,7 +57,7 @@ export function PagedList<Item>({
             contentContainerStyle={styles.content}
             ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
             ListEmptyComponent={
-                <AsyncContent query={query} empty={empty}>
+                <AsyncContent query={query} empty={empty} isCompact={isCompact}>
                     {() => null}
                 </AsyncContent>
             }

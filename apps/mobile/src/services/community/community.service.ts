@@ -1,4 +1,5 @@
 import type { NewPost } from "@lapwing/core";
+import { createStore } from "zustand/vanilla";
 import type { LocalPhoto } from "../../adapters/photo";
 import type { ActivitiesService } from "../activities/activities.service";
 import { getRefusal } from "../api/ApiError";
@@ -9,6 +10,7 @@ export type PostDraft = Omit<NewPost, "photoKeys"> & { photos: LocalPhoto[] };
 
 /** Offline behaviour: publishing fails, and the composer keeps its draft for a retry. */
 export class CommunityService {
+    readonly store = createStore<{ lastPublishedPostId: string | null }>(() => ({ lastPublishedPostId: null }));
     private readonly uploadedKeys = new WeakMap<LocalPhoto, string>();
 
     constructor(
@@ -29,6 +31,7 @@ export class CommunityService {
         }
         try {
             await this.base.api.call("createPost", { body: { ...post, photoKeys } });
+            this.store.setState({ lastPublishedPostId: post.id });
         } catch (error) {
             if (getRefusal(error)?.code === "photo_unavailable")
                 photos.forEach((photo) => this.uploadedKeys.delete(photo));

@@ -1,6 +1,19 @@
-// TODO: implement.
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppButton } from "../../../components/AppButton";
+import { useAppNavigation } from "../../../hooks/useAppNavigation";
 
-export function PostActivityButton(_props: { activityId: string }): ReactNode {
-    return null;
+type Props = { activityId: string };
+
+export function PostActivityButton({ activityId }: Props): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useAppNavigation();
+    return (
+        <AppButton
+            label={t("community.post")}
+            icon="account-group"
+            isFlexible
+            onPress={() => navigation.navigate("Composer", { activityId })}
+        />
+    );
 }

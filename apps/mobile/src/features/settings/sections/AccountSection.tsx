@@ -4,14 +4,16 @@ import { AppButton } from "../../../components/AppButton";
 import { ConfirmDialog } from "../../../components/ConfirmDialog";
 import { ContentCard } from "../../../components/ContentCard";
 import { useAction } from "../../../hooks/useAction";
+import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useServices } from "../../../providers/servicesContext";
 import { useProfile } from "../../../store/session.store";
 
 export function AccountSection(): ReactNode {
     const { t } = useTranslation();
-    const { session } = useServices();
+    const { account } = useServices();
+    const navigation = useAppNavigation();
     const [isConfirming, setIsConfirming] = useState(false);
-    const signOut = useAction(() => session.signOut());
+    const signOut = useAction(() => account.signOut());
     return (
         <ContentCard title={t("settings.account")} subtitle={useProfile().email}>
             <AppButton
@@ -19,6 +21,12 @@ export function AccountSection(): ReactNode {
                 icon="logout"
                 variant="outlined"
                 onPress={() => setIsConfirming(true)}
+            />
+            <AppButton
+                label={t("settings.deletion.title")}
+                variant="text"
+                tone="danger"
+                onPress={() => navigation.navigate("DeleteAccount")}
             />
             {isConfirming && (
                 <ConfirmDialog

@@ -1,0 +1,27 @@
+import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ConfirmDialog } from "../../../components/ConfirmDialog";
+import { useAppNavigation } from "../../../hooks/useAppNavigation";
+
+type Props = { hasDraft: boolean };
+
+/** Asks before the athlete leaves a screen that holds an unsent draft. */
+export function DiscardGuard({ hasDraft }: Props): ReactNode {
+    const { t } = useTranslation();
+    const navigation = useAppNavigation();
+    const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+    usePreventRemove(hasDraft, ({ data }) => setBlockedAction(data.action));
+    if (!blockedAction) return null;
+    return (
+        <ConfirmDialog
+            title={t("community.discard.title")}
+            message={t("community.discard.message")}
+            confirmLabel={t("community.discard.confirm")}
+            dismissLabel={t("community.discard.dismiss")}
+            isDestructive
+            onConfirm={() => navigation.dispatch(blockedAction)}
+            onDismiss={() => setBlockedAction(null)}
+        />
+    );
+}
