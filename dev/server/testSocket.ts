@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Duel, ServerEvents, SocketInput, SocketOutput, SocketRequestName, SocketResponse } from "@lapwing/core";
-import { io, type Socket } from "socket.io-client";
+import { io, Manager, type Socket } from "socket.io-client";
 
 /** A Socket.IO client for tests, the scripted opponent and benchmarks. It does not reconnect. */
 export type TestSocket = {
@@ -37,6 +37,16 @@ export async function connectTestSocket(
         },
         waitForEvent: (name) => new Promise((resolve) => socket.once<string>(name, resolve)),
     };
+}
+
+/** Sends an event on a connection that presents no token. Returns what the server sent before it closed that. */
+export function sendWithoutHandshake(apiUrl: string, name: SocketRequestName, input: unknown): Promise<unknown[]> {
+    const manager = new Manager(apiUrl, { transports: ["websocket"], reconnection: false });
+    const packets: unknown[] = [];
+    // In the Socket.IO protocol, 2 is the packet type of an event, and 1 is the id of its acknowledgement.
+    manager.on("open", () => manager.engine.send(`21${JSON.stringify([name, input])}`));
+    manager.on("packet", (packet) => packets.push(packet));
+    return new Promise((resolve, reject) => manager.on("close", () => resolve(packets)).on("error", reject));
 }
 
 type DuelTerms = Pick<Duel, "type" | "distanceM">;

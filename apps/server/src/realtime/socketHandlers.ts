@@ -11,8 +11,8 @@ import { authenticateToken } from "../features/auth/sessions.service";
 import { createDuelEventHandlers } from "../features/duels/duels.events";
 import { DuelSweeper } from "../features/duels/DuelSweeper";
 import { announcePushMessages } from "../features/push/push.service";
-import { createValidationError } from "../http/createHttpApp";
 import { convertToHttpError } from "../http/errorHandler";
+import { createValidationError } from "../http/HttpError";
 import { startTaskLoop } from "./taskLoop";
 
 const SWEEP_INTERVAL_MS = SECOND_MS;

@@ -45,12 +45,20 @@ export function findDuelRole(duel: DuelInvite, userId: string): DuelRole | undef
     return DUEL_ROLES.find((role) => duel[`${role}Id`] === userId);
 }
 
-/** Applies `actions` and every deadline. Returns `duel` itself when nothing changes. An ended duel never changes. */
+/** Applies `actions` and the deadlines. Returns `duel` itself when nothing changes. An ended duel never changes. */
 export function reduceDuel(duel: DuelState, actions: readonly DuelAction[], nowMs: number): DuelState {
     if (duel.status === "invited" && nowMs >= duel.createdAtMs + DUEL_INVITE_LIFETIME_MS)
         return { ...duel, status: "expired", endReason: "timeout" };
     const nextDuel = actions.reduce((state, action) => applyAction(state, action, nowMs), duel);
-    return nextDuel.status === "live" ? decideOutcome(nextDuel, nowMs) : nextDuel;
+    if (nextDuel.status !== "live") return nextDuel;
+
+    const { progress, distanceM } = nextDuel;
+    const [finisher] = DUEL_ROLES.filter((role) => progress[role].distanceM >= distanceM).sort(
+        (left, right) => progress[left].t - progress[right].t,
+    );
+    if (finisher) return decideFinish(nextDuel, finisher, nowMs);
+    // Only presence actions account for an outage of the server, which makes both athletes look disconnected.
+    return actions.some(({ type }) => type === "presence") ? decideDisconnect(nextDuel, nowMs) : nextDuel;
 }
 
 function applyAction(duel: DuelState, action: DuelAction, nowMs: number): DuelState {
@@ -95,19 +103,16 @@ function isPlausibleProgress(duel: DuelState, previous: DuelProgress, next: Duel
     );
 }
 
-function decideOutcome(duel: DuelState, nowMs: number): DuelState {
-    const { progress } = duel;
-    const [finisher] = DUEL_ROLES.filter((role) => progress[role].distanceM >= duel.distanceM).sort(
-        (left, right) => progress[left].t - progress[right].t,
-    );
-    if (finisher) {
-        // An opponent who has not reported past the finish time may have finished earlier, without a connection.
-        const finishTimeMs = progress[finisher].t;
-        const isCertain =
-            progress[OPPOSITE_ROLES[finisher]].t >= finishTimeMs || nowMs - finishTimeMs > MAX_DISCONNECT_MS;
-        return isCertain ? declareWinner(duel, finisher, "finish") : duel;
-    }
+function decideFinish(duel: DuelState, finisher: DuelRole, nowMs: number): DuelState {
+    // An opponent who has not reported past the finish time may have finished earlier, without a connection.
+    const finishTimeMs = duel.progress[finisher].t;
+    const isCertain =
+        duel.progress[OPPOSITE_ROLES[finisher]].t >= finishTimeMs || nowMs - finishTimeMs > MAX_DISCONNECT_MS;
+    return isCertain ? declareWinner(duel, finisher, "finish") : duel;
+}
 
+function decideDisconnect(duel: DuelState, nowMs: number): DuelState {
+    const { progress } = duel;
     // Only an athlete who was still connected at the opponent's deadline wins by it.
     const lastSeenRole = progress.inviter.seenAtMs > progress.invitee.seenAtMs ? "inviter" : "invitee";
     const { seenAtMs } = progress[lastSeenRole];

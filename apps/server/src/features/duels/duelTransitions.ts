@@ -4,7 +4,7 @@ import { DUEL_ROLES, OPPOSITE_ROLES, reduceDuel, type DuelAction, type DuelState
 import { lockDuels, updateDuels } from "./duels.repository";
 import { buildDuelViews } from "./duelViews";
 
-/** The actions for each duel id. With an empty list, only the duel's deadlines apply. */
+/** The actions for each duel id. */
 export type DuelActionMap = Map<string, DuelAction[]>;
 
 type DuelTransition = { previous: DuelState; next: DuelState };
