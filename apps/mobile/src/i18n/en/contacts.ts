@@ -1,4 +1,12 @@
 export const contacts = {
+    title: "Emergency contacts",
+    none: "None yet",
+    explanation:
+        "Add up to {{maxCount}} people. When you share your live location from SOS, they get a text with a link. They don't need the app.",
+    discardTitle: "Discard changes?",
+    discardMessage: "What you typed hasn't been saved.",
+    discard: "Discard",
+    keepEditing: "Keep editing",
     add: "Add contact",
     edit: "Edit contact",
     editNamed: "Edit {{name}}",

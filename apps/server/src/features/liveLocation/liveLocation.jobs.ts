@@ -1,4 +1,7 @@
-// TODO: implement.
 import type { PeriodicTask } from "../../context";
 
-export const liveLocationTasks: Record<string, PeriodicTask> = {};
+export const liveLocationTasks: Record<string, PeriodicTask> = {
+    async deleteExpiredLiveShares({ database, clock }) {
+        await database.deleteFrom("liveShares").where("expiresAt", "<=", new Date(clock.now())).execute();
+    },
+};

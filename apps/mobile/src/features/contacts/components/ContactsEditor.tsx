@@ -2,7 +2,6 @@ import { formatPhoneNumber, MAX_CONTACT_COUNT, type EmergencyContact } from "@la
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppButton } from "../../../components/AppButton";
-import { BottomSheet } from "../../../components/BottomSheet";
 import { ConfirmDialog } from "../../../components/ConfirmDialog";
 import { ContentCard } from "../../../components/ContentCard";
 import { IconAction } from "../../../components/IconAction";
@@ -11,7 +10,7 @@ import { Row } from "../../../components/Stack";
 import { useAction } from "../../../hooks/useAction";
 import { useServices } from "../../../providers/servicesContext";
 import { useContacts } from "../../../store/contacts.store";
-import { ContactForm } from "./ContactForm";
+import { ContactFormSheet } from "./ContactFormSheet";
 
 type OpenDialog = { kind: "form"; contact?: EmergencyContact } | { kind: "removal"; contact: EmergencyContact };
 
@@ -57,11 +56,7 @@ export function ContactsEditor(): ReactNode {
                     onPress={() => setDialog({ kind: "form" })}
                 />
             )}
-            {dialog?.kind === "form" && (
-                <BottomSheet title={t(dialog.contact ? "contacts.edit" : "contacts.add")} onClose={closeDialog}>
-                    <ContactForm contact={dialog.contact} onSaved={closeDialog} />
-                </BottomSheet>
-            )}
+            {dialog?.kind === "form" && <ContactFormSheet contact={dialog.contact} onClose={closeDialog} />}
             {dialog?.kind === "removal" && (
                 <ConfirmDialog
                     title={t("contacts.removeTitle", { name: dialog.contact.name })}
