@@ -1,1 +1,3 @@
 export * from "./challenges.contracts";
+export * from "./RouteMatcher";
+export { TrackIndex } from "./TrackIndex";

@@ -1,1 +1,3 @@
+export * from "./segmentEfforts";
 export * from "./segments.contracts";
+export * from "./segmentStretch";

@@ -1,8 +1,20 @@
-// TODO: implement.
 import type { segmentsContracts } from "@lapwing/core";
 import type { ServerContext } from "../../context";
 import type { RouteHandlers } from "../../http/routeHandlers";
+import { getActivity } from "../activities/activities.repository";
+import { getSegment, listActivitySegments, listNearbySegments, listSegmentBoard } from "./segments.repository";
+import { createSegment } from "./segments.service";
 
-export function createSegmentsRoutes(_context: ServerContext): RouteHandlers<typeof segmentsContracts> {
-    return {};
+export function createSegmentsRoutes(context: ServerContext): RouteHandlers<typeof segmentsContracts> {
+    const { database } = context;
+    return {
+        listNearbySegments: ({ query }) => listNearbySegments(database, query),
+        createSegment: ({ userId, body }) => createSegment(context, userId, body),
+        getSegment: ({ userId, params }) => getSegment(database, userId, params.id),
+        listSegmentBoard: ({ params, query }) => listSegmentBoard(database, params.id, query.cursor),
+        async listActivitySegments({ userId, params }) {
+            const activity = await getActivity(database, userId, params.id);
+            return listActivitySegments(database, activity.id);
+        },
+    };
 }
