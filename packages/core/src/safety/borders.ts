@@ -1,7 +1,7 @@
 import polylineCodec from "@mapbox/polyline";
 import { offsetPosition, projectPosition, type LatLng, type PlanarOffset } from "../geo/geometry";
 import { BORDER_PRECISION, type BorderBounds, type BorderPolygon } from "./borderFormat";
-import borders from "./borders.generated.json";
+import borders from "./borders.generated.json" with { type: "json" };
 
 /** Simplification leaves slivers between neighbors, and some buffer zones belong to no country. */
 const MAX_GAP_M = 10_000;

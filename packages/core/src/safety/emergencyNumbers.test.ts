@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { z } from "zod";
 import { searchCountries } from "../geo/countries";
 import { EMERGENCY_SERVICES, getEmergencyNumbers } from "./emergencyNumbers";
-import table from "./emergencyNumberTable.json";
+import table from "./emergencyNumberTable.json" with { type: "json" };
 
 test.each(
     Object.entries({

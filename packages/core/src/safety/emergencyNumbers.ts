@@ -1,4 +1,4 @@
-import table from "./emergencyNumberTable.json";
+import table from "./emergencyNumberTable.json" with { type: "json" };
 
 export const EMERGENCY_SERVICES = ["general", "ambulance", "police", "fire", "mountainRescue"] as const;
 export type EmergencyService = (typeof EMERGENCY_SERVICES)[number];
