@@ -1,4 +1,5 @@
 import type { RouteInput, RouteName, RouteOutput } from "@lapwing/core";
+import { useIsFocused } from "@react-navigation/native";
 import { skipToken, useQuery, type UseQueryOptions, type UseQueryResult } from "@tanstack/react-query";
 import { useServices } from "../../providers/servicesContext";
 import { queryKeys } from "../../query/queryKeys";
@@ -13,6 +14,8 @@ export function useApiQuery<Name extends RouteName>(
 ): ApiQuery<Name> {
     const { api } = useServices();
     return useQuery<RouteOutput<Name>>({
+        // A covered screen stays mounted. Subscribing again when it returns reloads stale data.
+        subscribed: useIsFocused(),
         ...options,
         queryKey: queryKeys.route(name, input),
         queryFn: input ? () => api.call(name, input) : skipToken,

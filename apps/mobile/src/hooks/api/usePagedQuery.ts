@@ -1,4 +1,5 @@
 import type { Page } from "@lapwing/core";
+import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, type InfiniteData, type QueryKey, type UseInfiniteQueryResult } from "@tanstack/react-query";
 
 /** `data` holds the items of every loaded page. */
@@ -17,6 +18,7 @@ export function usePagedQuery<Item>(
         queryFn: ({ pageParam }) => loadPage(pageParam),
         initialPageParam: undefined as string | undefined,
         getNextPageParam: (page: Page<Item>) => page.nextCursor,
+        subscribed: useIsFocused(),
         select: flattenPages<Item>,
     });
 }
