@@ -8,6 +8,8 @@ CREATE TABLE posts (
     -- The public copy of the activity. The feed reads only this, so it cannot return a true start or end.
     activity jsonb CHECK ((activity IS NULL) = (activity_id IS NULL)),
     duel_distance_m integer,
+    like_count integer NOT NULL DEFAULT 0,
+    comment_count integer NOT NULL DEFAULT 0,
     is_hidden boolean NOT NULL DEFAULT false,
     created_at timestamptz(3) NOT NULL
 );
@@ -45,6 +47,20 @@ CREATE TABLE likes (
     PRIMARY KEY (post_id, user_id)
 );
 CREATE INDEX likes_user ON likes (user_id);
+
+-- A trigger, so that the counts also follow the cascade of an account's deletion.
+CREATE FUNCTION update_post_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    delta integer := CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END;
+BEGIN
+    UPDATE posts SET
+        like_count = like_count + CASE TG_TABLE_NAME WHEN 'likes' THEN delta ELSE 0 END,
+        comment_count = comment_count + CASE TG_TABLE_NAME WHEN 'comments' THEN delta ELSE 0 END
+    WHERE id = coalesce(NEW.post_id, OLD.post_id);
+    RETURN NULL;
+END $$;
+CREATE TRIGGER update_post_counts AFTER INSERT OR DELETE ON likes FOR EACH ROW EXECUTE FUNCTION update_post_counts();
+CREATE TRIGGER update_post_counts AFTER INSERT OR DELETE ON comments FOR EACH ROW EXECUTE FUNCTION update_post_counts();
 
 CREATE TABLE reports (
     post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,

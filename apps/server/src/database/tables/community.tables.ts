@@ -10,6 +10,8 @@ export type CommunityTables = {
         activityId: string | null;
         activity: JSONColumnType<PostedActivity | null, string | null, string | null>;
         duelDistanceM: number | null;
+        likeCount: Generated<number>;
+        commentCount: Generated<number>;
         isHidden: Generated<boolean>;
         createdAt: Date;
     };

@@ -34,15 +34,15 @@ async function selectPosts(database: Database, viewerId: string, condition: Expr
     const rows = await database
         .selectFrom("posts")
         .innerJoin("users", "users.id", "posts.userId")
-        .select(["posts.id", "posts.createdAt", "kind", "text", "activity", "duelDistanceM", "isHidden"])
+        .select(["posts.id", "posts.createdAt", "kind", "text", "activity", "duelDistanceM"])
+        .select(["likeCount", "commentCount", "isHidden"])
         .select([
             AUTHOR.as("author"),
             sql<string[]>`ARRAY(SELECT key FROM photos WHERE post_id = posts.id ORDER BY sort_index)`.as("photoKeys"),
-            sql<number>`(SELECT count(*) FROM likes WHERE post_id = posts.id)`.as("likeCount"),
-            sql<boolean>`EXISTS (SELECT FROM likes WHERE post_id = posts.id AND user_id = ${viewerId})`.as("isLiked"),
-            sql<number>`(
-                SELECT count(*) FROM comments JOIN users commenters ON commenters.id = comments.user_id
-                WHERE post_id = posts.id AND ${isUserVisibleTo(viewerId, "commenters")})`.as("commentCount"),
+            // PostgreSQL would evaluate EXISTS by hashing every like that the viewer has ever given.
+            sql<boolean>`(SELECT count(*) > 0 FROM likes WHERE post_id = posts.id AND user_id = ${viewerId})`.as(
+                "isLiked",
+            ),
         ])
         .where(isPostVisibleTo(viewerId))
         .where(condition)
