@@ -5,7 +5,7 @@ import { uploadDistance } from "@lapwing/dev/server/uploadDistance";
 import { expect, test } from "./support/fixtures";
 
 /** A Friday. */
-const START_TIME_MS = Date.parse("2040-06-15T10:00+02:00");
+const START_TIME_MS = Date.parse("2026-06-12T10:00+02:00");
 const LONG_NAME = "Maximiliane von Martinsberg-Hohenlohe";
 
 test.beforeEach(({ backend }) => backend.clock.setTime(START_TIME_MS));
@@ -70,6 +70,6 @@ test("leaderboards rank by period and by friends, and always show the own rank",
 
     await phone.advanceClock(7 * DAY_MS);
     await phone.tapChip("Weekly");
-    await expect(phone.getText("No XP on this board yet")).toBeVisible();
+    await expect(phone.getText("No XP here yet")).toBeVisible();
     await phone.checkScreen("leaderboards-empty");
 });

@@ -4,7 +4,7 @@ import { uploadDistance } from "@lapwing/dev/server/uploadDistance";
 import { expect, test } from "./support/fixtures";
 
 /** A Friday. */
-const START_TIME_MS = Date.parse("2040-06-15T10:00+02:00");
+const START_TIME_MS = Date.parse("2026-06-12T10:00+02:00");
 
 test.beforeEach(({ backend }) => backend.clock.setTime(START_TIME_MS));
 

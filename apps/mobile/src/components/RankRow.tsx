@@ -1,7 +1,7 @@
 import type { Athlete } from "@lapwing/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../hooks/useFormatter";
 import { useColors } from "../theme/paperTheme";
 import { RADIUS, SPACING } from "../theme/tokens";
@@ -36,7 +36,9 @@ export function RankRow({ rank, athlete, value, isOwn, mark }: Props): ReactNode
             <AppText variant="cardTitle" color={isOwn ? "primary" : "secondaryText"} isCentered style={styles.figure}>
                 {rank === null ? t("common.noValue") : formatter.formatNumber(rank)}
             </AppText>
-            <AthleteAvatar athlete={athlete} size={36} />
+            <View style={[styles.avatarRing, { backgroundColor: colors.surface }]}>
+                <AthleteAvatar athlete={athlete} size={34} />
+            </View>
             <Column isFlexible gap="none">
                 <AppText variant="strong" numberOfLines={2}>
                     {isOwn ? t("leaderboards.ownName", { name: athlete.displayName }) : athlete.displayName}
@@ -57,5 +59,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.gap,
         paddingVertical: SPACING.small,
     },
+    avatarRing: { padding: 2, borderRadius: RADIUS.pill },
     figure: { flexShrink: 0, minWidth: 22, fontVariant: ["tabular-nums"] },
 });

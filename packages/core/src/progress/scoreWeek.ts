@@ -1,7 +1,7 @@
 import type { XpEntry } from "./progress.contracts";
 import { getQuestIncrement, QUEST_CODES, QUESTS, type QuestActivity } from "./quests";
 
-export const XP_PER_KM = 10;
+const XP_PER_KM = 10;
 const SCORED_DISTANCE_STEP_M = 10;
 
 export type ScorableActivity = QuestActivity & { startedAt: Date; isDoubleXp: boolean };

@@ -5,7 +5,7 @@ export const leaderboards = {
     periods: { week: "Weekly", month: "Monthly", allTime: "All-time" },
     scopeLabel: "Athletes",
     scopes: { friends: "Friends", all: "All" },
-    emptyTitle: "No XP on this board yet",
+    emptyTitle: "No XP here yet",
     emptyMessage: "Record a run or a ride to take the lead.",
     findFriends: "Find friends",
 };

@@ -33,7 +33,7 @@ export const progress = {
         names: { doubleXp: "Double XP", streakShield: "Streak Shield" },
         heldCount: "×{{count}}",
         doubleXpHint: "Doubles the XP of activities you start within {{hourCount}} hours of activating it.",
-        streakShieldHint: "Covers one missed day automatically, for up to {{dayCount}} days in a row.",
+        streakShieldHint: "Each covers one missed day automatically, up to {{dayCount}} in a row.",
         activate: "Activate Double XP",
         activeUntil: "Double XP is on until {{time}}.",
     },

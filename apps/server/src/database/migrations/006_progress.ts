@@ -23,6 +23,43 @@ CREATE TABLE xp_totals (
 );
 CREATE INDEX xp_totals_ranking ON xp_totals (period, start_date, xp DESC, user_id);
 
+-- A histogram of xp_totals, so that a rank does not count every athlete ahead. A bucket starts at each square number.
+-- It can have several rows, which add up: a transaction merges only the unlocked ones, so it never waits for another.
+CREATE TABLE xp_buckets (
+    id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+    period text COLLATE "C" NOT NULL,
+    start_date date NOT NULL,
+    min_xp bigint NOT NULL,
+    athlete_count integer NOT NULL
+);
+CREATE INDEX xp_buckets_ranking ON xp_buckets (period, start_date, min_xp);
+
+CREATE FUNCTION update_xp_buckets() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    WITH changes AS (
+        SELECT period, start_date, (floor(sqrt(xp)) ^ 2)::bigint AS min_xp, sum(TG_ARGV[0]::integer) AS athlete_count
+        FROM changed_totals GROUP BY 1, 2, 3
+    ), merged_rows AS (
+        DELETE FROM xp_buckets WHERE id = ANY(array(
+            SELECT id FROM xp_buckets JOIN changes USING (period, start_date, min_xp)
+            FOR UPDATE OF xp_buckets SKIP LOCKED
+        ))
+        RETURNING period, start_date, min_xp, athlete_count
+    )
+    INSERT INTO xp_buckets (period, start_date, min_xp, athlete_count)
+    SELECT period, start_date, min_xp, sum(athlete_count) FROM (TABLE changes UNION ALL TABLE merged_rows) AS counts
+    GROUP BY 1, 2, 3 HAVING sum(athlete_count) <> 0;
+    RETURN NULL;
+END $$;
+CREATE TRIGGER add_inserted AFTER INSERT ON xp_totals
+    REFERENCING NEW TABLE AS changed_totals EXECUTE FUNCTION update_xp_buckets('1');
+CREATE TRIGGER add_updated AFTER UPDATE ON xp_totals
+    REFERENCING NEW TABLE AS changed_totals EXECUTE FUNCTION update_xp_buckets('1');
+CREATE TRIGGER subtract_updated AFTER UPDATE ON xp_totals
+    REFERENCING OLD TABLE AS changed_totals EXECUTE FUNCTION update_xp_buckets('-1');
+CREATE TRIGGER subtract_deleted AFTER DELETE ON xp_totals
+    REFERENCING OLD TABLE AS changed_totals EXECUTE FUNCTION update_xp_buckets('-1');
+
 CREATE TABLE streaks (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     first_date date NOT NULL,

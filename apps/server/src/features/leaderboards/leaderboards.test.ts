@@ -1,9 +1,11 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, XP_LEADERBOARD_SIZE } from "@lapwing/core";
+import { createSeededRandom, DAY_MS, HOUR_MS, MINUTE_MS, XP_LEADERBOARD_SIZE } from "@lapwing/core";
 import { makeFriends } from "@lapwing/dev/server/makeFriends";
 import { signInAthlete } from "@lapwing/dev/server/testClient";
 import { uploadDistance } from "@lapwing/dev/server/uploadDistance";
 import { test } from "@lapwing/dev/test/backendTest";
 import { expect } from "vitest";
+import { findOrCreateUser } from "../profile/users.repository";
+import { ALL_TIME_START_DATE } from "../progress/ledger.repository";
 
 const getBoard = (viewer, period, scope = "all") => viewer.call("getLeaderboard", { query: { period, scope } });
 const formatEntry = ({ rank, athlete, xp }) => `${rank} ${athlete.displayName} ${xp}`;
@@ -82,4 +84,32 @@ test("a rank below the list counts ties, and no blocked or deleted athlete", asy
     expect(formatEntry(entries[0])).toBe("1 Rival 3 13");
     expect(entries.slice(1).map(({ rank }) => rank)).toEqual(Array(XP_LEADERBOARD_SIZE - 1).fill(2));
     expect(ownEntry).toMatchObject({ rank: rivals.length - 2, xp: 11 });
+});
+
+test("the own rank stays exact through concurrent changes and account deletions", async ({ ana, backend }) => {
+    const { database } = backend;
+    const random = createSeededRandom("leaderboard");
+    const generateXp = () => Math.floor(random() * 400);
+    const setXp = (userId, xp) =>
+        database
+            .insertInto("xpTotals")
+            .values({ userId, period: "allTime", startDate: ALL_TIME_START_DATE, xp })
+            .onConflict((conflict) => conflict.columns(["userId", "period", "startDate"]).doUpdateSet({ xp }))
+            .execute();
+    const rivals = await Promise.all(
+        Array.from({ length: 300 }, (_, index) =>
+            findOrCreateUser(database, { email: `${index}@example.com`, countryCode: "DE", timeZone: "UTC" }, 0),
+        ),
+    );
+
+    for (const ownXp of [0, 1, 99, 100, 101, 250]) {
+        const deletedIds = rivals.splice(0, 5).map(({ id }) => id);
+        await Promise.all([
+            ...rivals.map(({ id }) => setXp(id, generateXp())),
+            setXp(ana.id, ownXp),
+            database.deleteFrom("users").where("id", "in", deletedIds).execute(),
+        ]);
+        const totalsAhead = await database.selectFrom("xpTotals").select("xp").where("xp", ">", ownXp).execute();
+        expect((await getBoard(ana, "allTime")).ownEntry).toMatchObject({ rank: totalsAhead.length + 1, xp: ownXp });
+    }
 });

@@ -18,14 +18,19 @@ import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { useProfile } from "../../../store/session.store";
 
+/** The rows that a small phone shows without scrolling. An own rank below them is pinned in the footer. */
+const VISIBLE_ROW_COUNT = 5;
+
 export function LeaderboardsScreen(): ReactNode {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
     const [period, setPeriod] = useState<LeaderboardPeriod>("week");
     const [scope, setScope] = useState<LeaderboardScope>("all");
     const query = useLeaderboard(period, scope);
+    const ownId = useProfile().id;
+    const isOwnRowInView = query.data?.entries.slice(0, VISIBLE_ROW_COUNT).some(({ athlete }) => athlete.id === ownId);
     return (
-        <ScreenContainer isRefreshable footer={query.data && <XpRankRow {...query.data.ownEntry} />}>
+        <ScreenContainer isRefreshable footer={query.data && !isOwnRowInView && <XpRankRow {...query.data.ownEntry} />}>
             <ChipGroup
                 layout="fill"
                 label={t("leaderboards.periodLabel")}
@@ -71,5 +76,13 @@ export function LeaderboardsScreen(): ReactNode {
 function XpRankRow({ rank, athlete, xp }: XpLeaderboard["ownEntry"]): ReactNode {
     const { t } = useTranslation();
     const value = t("progress.xp", { xp: useFormatter().formatNumber(xp) });
-    return <RankRow rank={rank} athlete={athlete} value={value} isOwn={athlete.id === useProfile().id} />;
+    const isBoardEmpty = rank === 1 && xp === 0;
+    return (
+        <RankRow
+            rank={isBoardEmpty ? null : rank}
+            athlete={athlete}
+            value={value}
+            isOwn={athlete.id === useProfile().id}
+        />
+    );
 }
