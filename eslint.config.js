@@ -11,6 +11,7 @@ export default defineConfig(
     {
         rules: {
             eqeqeq: "error",
+            "@typescript-eslint/consistent-type-imports": "error",
             "no-restricted-syntax": ["error", { selector: "TSEnumDeclaration", message: "Use a union of literals." }],
             "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
             // tsc resolves imports; these rules would parse every dependency again.

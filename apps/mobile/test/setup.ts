@@ -9,3 +9,4 @@ jest.mock("react-native-maps", () => ({
     Marker: "Marker",
     Polyline: "Polyline",
 }));
+jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));

@@ -1,4 +1,4 @@
-import { DAY_MS, getPeriod, HOUR_MS, MINUTE_MS, SECOND_MS } from "@lapwing/core";
+import { DAY_MS, getPeriod, hashToFraction, HOUR_MS, MINUTE_MS, SECOND_MS } from "@lapwing/core";
 import { DEMO_ROUTES } from "../../shared/demoTown";
 import { generateTrack } from "../../shared/generateTrack";
 import { buildUpload, type TestAthlete } from "../testClient";
@@ -21,7 +21,7 @@ async function uploadDemoActivity(
     const steadyPoints = generateTrack({
         path,
         startTimeMs,
-        speedMps: BASE_SPEED_MPS[type] * (1 + variation / 40),
+        speedMps: BASE_SPEED_MPS[type] * (1 + hashToFraction(`${athleteIndex} ${ageDays}`) / 4),
         intervalS: 2,
     });
     const points = steadyPoints.map((point, index) => {
