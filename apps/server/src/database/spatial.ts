@@ -24,7 +24,7 @@ export function buildSearchAreas(centers: readonly LatLng[], radiusM: number): R
 
 /** Returns a subquery of the rows that start near `center`: the nearest `rowCount` on each side of longitude 180. */
 export function selectNearestRows<Row>(
-    tableName: "waySections" | "segments",
+    tableName: "way_sections" | "segments",
     { center, radiusM, rowCount }: { center: LatLng; radiusM: number; rowCount: number },
 ): RawBuilder<Row> {
     return sql`(

@@ -28,13 +28,12 @@ export const segments = {
     name: "Segment name",
     namePlaceholder: "Such as Mill Lane climb",
     invalidName: "Enter a name of up to {{maxLength}} characters.",
-    publicNotice:
-        "Segments are public. Everyone will see this stretch, your name and your time on it, so keep it away from your home.",
+    publicNotice: "Segments are public, with your name and time. Choose a stretch away from your home.",
     publish: "Publish segment",
     problems: {
         tooShort: "Choose a stretch of at least {{minLength}}.",
         tooLong: "Choose a stretch of at most {{maxLength}}.",
         crossesPause: "You moved while paused on this stretch. Choose a part that was recorded all the way.",
-        repeatsLap: "This stretch goes round more than once. Choose a single lap.",
+        repeatsLap: "This stretch covers the same ground twice. Choose a single lap.",
     },
 };

@@ -1,4 +1,4 @@
-import { least } from "d3-array";
+import { least, sum } from "d3-array";
 import {
     findCheapestPaths,
     isCyclable,
@@ -13,8 +13,10 @@ import {
 const REPEAT_COST_FACTOR = 8;
 /** A route avoids the sections of the week's other routes. */
 const SHARED_COST_FACTOR = 1.5;
+/** Each share is a fraction of the target length. */
 const FIRST_LEG_SHARE = 0.3;
 const MAX_LEG_SHARE = 0.42;
+const MAX_SIDE_LOOP_SHARE = 0.15;
 /** Waypoints whose length error differs by less than this share of the target are equally likely. */
 const WAYPOINT_JITTER_SHARE = 0.08;
 
@@ -53,7 +55,7 @@ export async function findLoop(request: RouteRequest): Promise<WayEdge[]> {
         destination: start,
     });
     const last = fromSecond.get(start);
-    return last ? removeUTurns([...edges, ...tracePath(last)]) : [];
+    return last ? removeDetours([...edges, ...tracePath(last)], MAX_SIDE_LOOP_SHARE * targetLengthM) : [];
 }
 
 /** Returns the edges of a route that ends away from its start. */
@@ -91,13 +93,20 @@ function pickWaypoint(
     );
 }
 
-/** Removes each detour into a dead end and back, which a waypoint there causes. */
-function removeUTurns(edges: readonly WayEdge[]): WayEdge[] {
+/** Removes the U-turns and small side loops that exist only to touch a waypoint. */
+function removeDetours(edges: readonly WayEdge[], maxSideLoopLengthM: number): WayEdge[] {
     const keptEdges: WayEdge[] = [];
     for (const edge of edges) {
         const previous = keptEdges.at(-1);
-        if (previous?.section === edge.section && previous.direction !== edge.direction) keptEdges.pop();
-        else keptEdges.push(edge);
+        if (previous?.section === edge.section && previous.direction !== edge.direction) {
+            keptEdges.pop();
+            continue;
+        }
+        const loopIndex = keptEdges.findLastIndex(({ target }) => target === edge.target) + 1;
+        keptEdges.push(edge);
+        if (loopIndex > 0 && sum(keptEdges.slice(loopIndex), ({ section }) => section.lengthM) < maxSideLoopLengthM) {
+            keptEdges.length = loopIndex;
+        }
     }
     return keptEdges;
 }

@@ -22,7 +22,7 @@ const REFUSAL_MESSAGES: Record<StretchProblem | "unranked", string> = {
     tooShort: `Choose a stretch of at least ${MIN_SEGMENT_LENGTH_M} metres.`,
     tooLong: `Choose a stretch of at most ${MAX_SEGMENT_LENGTH_M / METERS_PER_UNIT.km} kilometres.`,
     crossesPause: "You moved while paused on this stretch. Choose a part that was recorded all the way.",
-    repeatsLap: "This stretch goes round more than once. Choose a single lap.",
+    repeatsLap: "This stretch covers the same ground twice. Choose a single lap.",
     unranked: "This stretch doesn't count for leaderboards, so it can't become a segment.",
 };
 

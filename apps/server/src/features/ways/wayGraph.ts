@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { decodePolyline, type LatLng } from "@lapwing/core";
 import FlatQueue from "flatqueue";
-import type { Selectable } from "kysely";
+import { sql, type Selectable } from "kysely";
 import type { Database } from "../../database/connection";
 import { selectNearestRows } from "../../database/spatial";
 import type { Tables } from "../../database/tables";
@@ -11,7 +11,7 @@ const MAX_SECTION_COUNT = 15_000;
 /** Building and searching yield to the event loop after this many steps, so that other requests proceed. */
 const STEPS_PER_YIELD = 2000;
 
-export type WaySection = Selectable<Tables["waySections"]>;
+export type WaySection = Omit<Selectable<Tables["waySections"]>, "sectionIndex">;
 
 /** `position` is known for the junctions at which a section starts. */
 export type Junction = { edges: WayEdge[]; position?: LatLng };
@@ -29,8 +29,14 @@ export type PathEnd = {
 
 /** Returns the junctions of the ways around `center`, linked by their edges. */
 export async function loadWayGraph(database: Database, center: LatLng, radiusM: number): Promise<Junction[]> {
-    const nearest = selectNearestRows<WaySection>("waySections", { center, radiusM, rowCount: MAX_SECTION_COUNT });
-    const { rows: sections } = await nearest.execute(database);
+    const nearest = selectNearestRows("way_sections", { center, radiusM, rowCount: MAX_SECTION_COUNT });
+    // The camel case plugin would rename every row in one turn of the event loop, so PostgreSQL names the columns.
+    const { rows: sections } = await sql<WaySection>`
+        SELECT osm_way_id AS "osmWayId", name, start_node_id AS "startNodeId", end_node_id AS "endNodeId",
+            start_position AS "startPosition", polyline, length_m AS "lengthM", cost_factor AS "costFactor",
+            bicycle_direction AS "bicycleDirection"
+        FROM ${nearest} AS sections
+    `.execute(database.withoutPlugins());
 
     const junctions = new Map<number, Junction>();
     const getJunction = (nodeId: number): Junction => {

@@ -28,6 +28,7 @@ test.each([
     [{ highway: "secondary", foot: "no" }, undefined],
     [{ highway: "cycleway" }, undefined],
     [{ highway: "path", sac_scale: "alpine_hiking" }, undefined],
+    [{ highway: "primary", tunnel: "yes" }, undefined],
     [{ building: "yes" }, undefined],
     [{ highway: "cycleway", foot: "designated" }, "both"],
     [{ highway: "service", access: "no", foot: "yes" }, "none"],

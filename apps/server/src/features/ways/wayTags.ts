@@ -23,8 +23,9 @@ const COST_FACTORS = new Map(
         steps: 3,
     }),
 );
-/** A phone has no position in a tunnel. */
-const TUNNEL_COST_FACTOR = 5;
+/** A road tunnel is unsafe on foot whatever its tags say. These may use one, at a cost, as it has no GPS signal. */
+const UNDERPASS_HIGHWAYS = new Set(["path", "track", "cycleway", "footway", "pedestrian", "steps"]);
+const UNDERPASS_COST_FACTOR = 5;
 
 const PUBLIC_ACCESS = new Set(["yes", "designated", "official", "permissive", "destination", "unknown"]);
 /** Walking on these depends on the country, so it must be tagged. */
@@ -32,22 +33,24 @@ const NON_WALKING_HIGHWAYS = new Set(["cycleway", "bridleway"]);
 const NON_CYCLING_HIGHWAYS = new Set(["footway", "pedestrian", "bridleway", "steps"]);
 const PREMISES_SERVICES = new Set(["driveway", "parking_aisle", "drive-through"]);
 
-export type WayAttributes = Pick<Tables["waySections"], "name" | "costFactor" | "bicycleDirection">;
+type WayAttributes = Pick<Tables["waySections"], "name" | "costFactor" | "bicycleDirection">;
 
 /** Returns null for a way that is not a public road or path open to walkers. */
 export function getWayAttributes(tags: OsmTags = {}): WayAttributes | null {
-    const costFactor = COST_FACTORS.get(tags.highway ?? "");
+    const { highway = "" } = tags;
+    const costFactor = COST_FACTORS.get(highway);
     if (costFactor === undefined || !isOpenToWalkers(tags)) return null;
     const isUnsuitable =
         tags.motorroad === "yes" ||
         tags.area === "yes" ||
         tags.indoor === "yes" ||
+        (tags.tunnel === "yes" && !UNDERPASS_HIGHWAYS.has(highway)) ||
         PREMISES_SERVICES.has(tags.service ?? "") ||
         /alpine|demanding/.test(tags.sac_scale ?? "");
     if (isUnsuitable) return null;
     return {
         name: tags.name ?? tags.ref ?? null,
-        costFactor: tags.tunnel === "yes" ? TUNNEL_COST_FACTOR : costFactor,
+        costFactor: tags.tunnel === "yes" ? UNDERPASS_COST_FACTOR : costFactor,
         bicycleDirection: getBicycleDirection(tags),
     };
 }
