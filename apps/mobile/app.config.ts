@@ -66,8 +66,14 @@ const config: ExpoConfig = {
             },
         ],
         ["expo-audio", { microphonePermission: false, recordAudioAndroid: false }],
-        ["expo-notifications", { icon: "./assets/images/mark.png", color: BRAND_COLOR }],
+        [
+            "expo-notifications",
+            { icon: "./assets/images/mark.png", color: BRAND_COLOR, sounds: ["./assets/sounds/alarm.wav"] },
+        ],
         ["react-native-maps", { androidGoogleMapsApiKey }],
+        // Stripe's iOS SDK resolves through Swift Package Manager, which needs dynamic frameworks.
+        ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
+        ["@stripe/stripe-react-native", {}],
     ],
 };
 

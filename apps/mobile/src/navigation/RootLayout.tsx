@@ -13,12 +13,13 @@ export function RootLayout({ children }: Props): ReactElement {
     const isReady = useAppStage() === "ready";
     return (
         <Portal.Host>
-            <Portal.Host>
-                {children}
-                {isReady && <ResumePrompt />}
-                {isReady && <PushHost />}
-            </Portal.Host>
-            <AlarmHost />
+            <AlarmHost>
+                <Portal.Host>
+                    {children}
+                    {isReady && <ResumePrompt />}
+                    {isReady && <PushHost />}
+                </Portal.Host>
+            </AlarmHost>
             <SosHost />
         </Portal.Host>
     );

@@ -41,7 +41,7 @@ export function createServices(adapters: PlatformAdapters, apiUrl: string): Serv
     const shop = new ShopService(base);
     const racing = new RacingService(base, recorder);
     const community = new CommunityService(base, activities);
-    const alarm = new AlarmService(base, recorder);
+    const alarm = new AlarmService(base, recorder, safety.sheetStore);
     const account = new AccountService(base, recorder);
 
     async function startServices(): Promise<void> {

@@ -1,1 +1,5 @@
-export {};
+export * from "./alarm";
+export * from "./alarmNotifications";
+export * from "./alarmReducer";
+export * from "./alarmSchedule";
+export * from "./sceneMatching";

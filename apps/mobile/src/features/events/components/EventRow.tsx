@@ -1,10 +1,14 @@
 import { decodePolyline, getPathLengthM, type ScheduledEvent } from "@lapwing/core";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../../components/AppText";
 import { ListRow } from "../../../components/ListRow";
 import { RouteThumbnail } from "../../../components/RouteThumbnail";
+import { Row } from "../../../components/Stack";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { joinQuantity } from "../../../i18n/formatter";
+import { SPACING } from "../../../theme/tokens";
 import { EventStatusChip } from "./EventStatusChip";
 
 type Props = { event: ScheduledEvent };
@@ -17,10 +21,15 @@ export function EventRow({ event }: Props): ReactNode {
         <ListRow
             leading={<RouteThumbnail polylines={[event.routePolyline]} />}
             title={event.title}
-            subtitle={`${formatter.formatDate(event.startsAtMs, "dateTime")} · ${joinQuantity(distance)}`}
+            subtitle={formatter.formatDate(event.startsAtMs, "dateTime")}
             onPress={() => navigation.navigate("Event", { eventId: event.id })}
         >
-            <EventStatusChip event={event} />
+            <Row isWrapping gap="none" style={styles.details}>
+                <AppText variant="label">{joinQuantity(distance)}</AppText>
+                <EventStatusChip event={event} />
+            </Row>
         </ListRow>
     );
 }
+
+const styles = StyleSheet.create({ details: { columnGap: SPACING.small, rowGap: SPACING.tiny } });
