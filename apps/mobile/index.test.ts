@@ -1,20 +1,10 @@
+import { signInWithoutServer } from "@lapwing/dev/test/signInWithoutServer";
 import type { LocationObject } from "expo-location";
 import type { TaskManagerTaskExecutor } from "expo-task-manager";
 import type { Services } from "./src/services/createServices";
 
 const START_TIME_MS = Date.UTC(2027, 0, 4, 8);
 const DEGREES_PER_METER = 1 / 111_195;
-const PROFILE = {
-    id: "0b0e7f0c-52a4-4a52-9d3e-6f1f1d6f7a10",
-    email: "ana@example.com",
-    displayName: "Ana",
-    avatarKey: null,
-    units: "km",
-    countryCode: "DE",
-    currency: "EUR",
-    timeZone: "UTC",
-    privacySeed: "seed",
-} as const;
 
 const mockStoredValues = new Map<string, string>();
 
@@ -71,8 +61,7 @@ test("the production task records with frozen timers and no React tree, across t
     jest.useFakeTimers({ now: START_TIME_MS });
     const firstLaunch = launchHeadless();
     await firstLaunch.services.start();
-    await firstLaunch.services.stores.loadUserStores(PROFILE.id);
-    await firstLaunch.services.session.store.update({ profile: PROFILE });
+    await signInWithoutServer(firstLaunch.services);
     await firstLaunch.services.recorder.startRecording("ride");
     await firstLaunch.deliverLocations(0, 60);
 

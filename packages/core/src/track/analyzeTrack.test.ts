@@ -41,6 +41,11 @@ test("a stop is removed when the receiver reports nothing during it", () => {
     expect(analyzeRun(points).stats.movingSeconds).toBe(120);
 });
 
+test("fixes are thinned to at most 5 per second, which bounds the work per fix", () => {
+    const { spans } = analyzeRun(buildPoints({ ...STEADY_RUN, intervalS: 1 / 8 }, { durationS: 60 }));
+    expect(spans.flat()).toHaveLength(4 * 60 + 1);
+});
+
 test("live figures trail by one fix, through a stop and a departure", () => {
     const accumulator = new TrackAccumulator({ type: "run", pauses: [] });
     const liveStats = buildRunWithStop(60).map((point) => {

@@ -1,4 +1,5 @@
 import type { LatLng } from "../geo/geometry";
+import { MINUTE_MS } from "../time/durations";
 
 export const ACTIVITY_TYPES = ["run", "ride"] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
@@ -6,6 +7,8 @@ export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 /** Movement faster than this between two fixes is a positioning fault. */
 export const MAX_SPEED_MPS: Record<ActivityType, number> = { run: 25, ride: 30 };
 export const MAX_ACCURACY_M = 30;
+/** Up to this time without a fix counts as a straight line. A longer gap counts as a pause. */
+export const MAX_FIX_GAP_MS = 10 * MINUTE_MS;
 export const MAX_POINT_COUNT = 200_000;
 export const MIN_ACTIVITY_DISTANCE_M = 50;
 

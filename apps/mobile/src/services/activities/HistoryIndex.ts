@@ -1,14 +1,18 @@
 import {
     activitySummarySchema,
-    getPeriod,
-    PAGE_SIZE,
+    getActivityMonth,
+    type ActivityDeletion,
     type ActivitySummary,
     type ActivityType,
     type Page,
 } from "@lapwing/core";
 import { z } from "zod";
 import type { KeyValueStorage } from "../../adapters/storage";
-import { getUserKey, openStoredValue, type StoredValue } from "../storage/storedValue";
+import { openMirroredValue } from "../storage/mirroredValue";
+import { getUserKey, type StoredValue } from "../storage/storedValue";
+
+/** Fills a screen. */
+const MIN_PAGE_SIZE = 8;
 
 const monthListSchema = z.array(z.string());
 const summaryListSchema = z.array(activitySummarySchema);
@@ -20,10 +24,6 @@ export type HistoryMonth = {
     activities: ActivitySummary[];
 };
 
-function getMonth({ startedAtMs, timeZone }: ActivitySummary): string {
-    return getPeriod("month", startedAtMs, timeZone).startDate;
-}
-
 /** One user's activity summaries, one value per month, so that a page's cost does not grow with the history. */
 export class HistoryIndex {
     private readonly monthList: StoredValue<string[]>;
@@ -32,7 +32,7 @@ export class HistoryIndex {
         private readonly storage: KeyValueStorage,
         private readonly userId: string,
     ) {
-        this.monthList = openStoredValue(storage, getUserKey(userId, "history"), monthListSchema);
+        this.monthList = openMirroredValue(storage, getUserKey(userId, "history"), monthListSchema);
     }
 
     /** Returns whole months from `cursor` backwards, until they hold a page of activities. */
@@ -41,7 +41,7 @@ export class HistoryIndex {
         let activityCount = 0;
         for (const month of (await this.monthList.read()) ?? []) {
             if (cursor && month > cursor) continue;
-            if (activityCount >= PAGE_SIZE) return { items, nextCursor: month };
+            if (activityCount >= MIN_PAGE_SIZE) return { items, nextCursor: month };
             const activities = (await this.readMonth(month)).filter((summary) => !type || summary.type === type);
             if (activities.length > 0) items.push({ month, activities });
             activityCount += activities.length;
@@ -59,19 +59,36 @@ export class HistoryIndex {
         return summaries;
     }
 
-    async putSummary(summary: ActivitySummary): Promise<void> {
-        const month = getMonth(summary);
-        const months = (await this.monthList.read()) ?? [];
-        if (!months.includes(month)) await this.monthList.write([...months, month].sort().reverse());
-        const others = (await this.readMonth(month)).filter(({ id }) => id !== summary.id);
-        await this.openMonth(month).write(
-            [...others, summary].sort((left, right) => right.startedAtMs - left.startedAtMs),
-        );
+    /** Adds or replaces the summaries, and returns whether any was new. Writes must not overlap. */
+    async putSummaries(summaries: ActivitySummary[]): Promise<boolean> {
+        const summariesByMonth = new Map<string, ActivitySummary[]>();
+        for (const summary of summaries) {
+            const month = getActivityMonth(summary);
+            summariesByMonth.set(month, [...(summariesByMonth.get(month) ?? []), summary]);
+        }
+        const knownMonths = (await this.monthList.read()) ?? [];
+        const months = [...new Set([...knownMonths, ...summariesByMonth.keys()])];
+        if (months.length > knownMonths.length) await this.monthList.write(months.sort().reverse());
+
+        let hasNewSummary = false;
+        for (const [month, additions] of summariesByMonth) {
+            const stored = await this.readMonth(month);
+            const summariesById = new Map([...stored, ...additions].map((summary) => [summary.id, summary]));
+            await this.openMonth(month).write(
+                [...summariesById.values()].sort((left, right) => right.startedAtMs - left.startedAtMs),
+            );
+            hasNewSummary ||= summariesById.size > stored.length;
+        }
+        return hasNewSummary;
     }
 
-    async removeSummary(summary: ActivitySummary): Promise<void> {
-        const month = getMonth(summary);
-        await this.openMonth(month).write((await this.readMonth(month)).filter(({ id }) => id !== summary.id));
+    /** Returns whether the index had the summary. Writes must not overlap. */
+    async removeSummary({ id, month }: ActivityDeletion): Promise<boolean> {
+        const stored = await this.readMonth(month);
+        const remaining = stored.filter((summary) => summary.id !== id);
+        if (remaining.length === stored.length) return false;
+        await this.openMonth(month).write(remaining);
+        return true;
     }
 
     private async readMonth(month: string): Promise<ActivitySummary[]> {
@@ -79,6 +96,6 @@ export class HistoryIndex {
     }
 
     private openMonth(month: string): StoredValue<ActivitySummary[]> {
-        return openStoredValue(this.storage, getUserKey(this.userId, `history/${month}`), summaryListSchema);
+        return openMirroredValue(this.storage, getUserKey(this.userId, `history/${month}`), summaryListSchema);
     }
 }

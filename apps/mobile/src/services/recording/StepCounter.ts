@@ -1,7 +1,7 @@
 import type { PedometerAdapter } from "../../adapters/pedometer";
 import type { Unsubscribe } from "../../adapters/subscription";
 
-/** A cumulative step reading for a run. It stays null until the sensor reports, so cadence is never a false 0. */
+/** A cumulative step reading for a run. It stays null without a usable sensor. */
 export class StepCounter {
     reading: number | null = null;
     private unsubscribe: Unsubscribe | undefined;

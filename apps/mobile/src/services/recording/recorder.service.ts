@@ -85,12 +85,11 @@ export class RecorderService {
         });
     }
 
-    /** Returns the saved activity's id. The header goes last, so an interrupted save is offered again at launch. */
+    /** Returns the saved activity's id. After a failure or a kill, the activity is still recording. */
     finishRecording(): Promise<string> {
         return this.enqueueCommand(async () => {
             const recording = this.requireRecording();
-            await this.activities.saveActivity(await recording.prepareFinish(), recording.points);
-            await recording.removeHeader();
+            await this.activities.saveRecording(await recording.prepareFinish(), recording.points);
             await this.closeRecording();
             return recording.header.id;
         });
@@ -98,9 +97,7 @@ export class RecorderService {
 
     discardRecording(): Promise<void> {
         return this.enqueueCommand(async () => {
-            const recording = this.requireRecording();
-            await recording.removeTrack();
-            await recording.removeHeader();
+            await this.activities.discardRecording(this.requireRecording().header);
             await this.closeRecording();
         });
     }
@@ -114,14 +111,18 @@ export class RecorderService {
                 await this.closeRecording();
             }
             this.recording = await ActiveRecording.restore(this.base.adapters, userId);
-            if (this.recording) this.base.location.retainUpdates(LOCATION_CONSUMER);
+            if (!this.recording) return;
+            this.base.location.retainUpdates(LOCATION_CONSUMER);
+            if (this.ownerStore.getState().userId !== userId)
+                runInBackground("storeOwner", this.ownerStore.update({ userId }));
         });
     }
 
     private async closeRecording(): Promise<void> {
         this.recording?.stopSensors();
         this.recording = null;
-        await this.base.location.releaseUpdates(LOCATION_CONSUMER);
+        // The activity is already saved or discarded, and the next launch stops unused updates.
+        await this.base.location.releaseUpdates(LOCATION_CONSUMER).catch(() => undefined);
     }
 
     private requireRecording(): ActiveRecording {

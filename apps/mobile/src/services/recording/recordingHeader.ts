@@ -1,7 +1,10 @@
 import { activityHeaderSchema, MAX_TIME_MS, SECOND_MS, type Pause } from "@lapwing/core";
 import { z } from "zod";
+import type { KeyValueStorage } from "../../adapters/storage";
+import { openMirroredValue } from "../storage/mirroredValue";
+import { getUserKey, type StoredValue } from "../storage/storedValue";
 
-export const recordingHeaderSchema = activityHeaderSchema.omit({ endedAtMs: true }).extend({
+const recordingHeaderSchema = activityHeaderSchema.omit({ endedAtMs: true }).extend({
     userId: z.string(),
     /** A route drawn on the map for the athlete to follow. */
     guidePolyline: z.string().nullable(),
@@ -11,6 +14,15 @@ export const recordingHeaderSchema = activityHeaderSchema.omit({ endedAtMs: true
 export type RecordingHeader = z.infer<typeof recordingHeaderSchema>;
 
 export type RecordingAction = { type: "pause" | "resume"; timeMs: number };
+
+export function openRecordingHeader(storage: KeyValueStorage, userId: string): StoredValue<RecordingHeader> {
+    return openMirroredValue(storage, getUserKey(userId, "recording"), recordingHeaderSchema);
+}
+
+/** Returns whether `timeMs` is after the start and outside every pause. */
+export function isRecordedTime({ startedAtMs, pauses }: RecordingHeader, timeMs: number): boolean {
+    return timeMs >= (pauses.findLast((pause) => pause.startTimeMs < timeMs)?.endTimeMs ?? startedAtMs);
+}
 
 export function isPaused({ pauses }: Pick<RecordingHeader, "pauses">): boolean {
     return pauses.at(-1)?.endTimeMs === MAX_TIME_MS;

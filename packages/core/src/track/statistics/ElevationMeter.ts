@@ -2,6 +2,7 @@ import type { TrackSample } from "../track";
 
 const AVERAGE_POINT_COUNT = 5;
 const AVERAGE_DISTANCE_M = 150;
+const MAX_COARSE_POINT_COUNT = 500;
 const MIN_CHANGE_M = 1;
 const NOISE_CHECK_MIN_DISTANCE_M = 1000;
 const NOISE_GAIN_PER_M = 8 / 1000;
@@ -52,7 +53,7 @@ class SmoothedGain {
 /** Uses a short average where altitude is clean, and a long one where the two disagree, which means noise. */
 export class ElevationMeter {
     private readonly fine = new SmoothedGain(AVERAGE_POINT_COUNT);
-    private readonly coarse = new SmoothedGain(Infinity);
+    private readonly coarse = new SmoothedGain(MAX_COARSE_POINT_COUNT);
 
     addSample(sample: TrackSample): void {
         if (sample.altM === null) return;

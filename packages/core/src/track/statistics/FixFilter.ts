@@ -1,8 +1,9 @@
 import { getDistanceM } from "../../geo/geometry";
-import { MINUTE_MS, SECOND_MS } from "../../time/durations";
-import { MAX_ACCURACY_M, type TrackPoint } from "../track";
+import { SECOND_MS } from "../../time/durations";
+import { MAX_ACCURACY_M, MAX_FIX_GAP_MS, type TrackPoint } from "../track";
 
-const MAX_GAP_MS = 10 * MINUTE_MS;
+/** Denser fixes add only noise, and would make every later window arbitrarily large. */
+const MIN_INTERVAL_MS = 200;
 /** How many fixes must agree to start a line, and to move it to a position that the athlete cannot have reached. */
 const START_FIX_COUNT = 3;
 const JUMP_FIX_COUNT = 10;
@@ -31,8 +32,8 @@ export class FixFilter implements FixSink {
 
     addFix(fix: TrackPoint): void {
         const hasPosition = fix.lat !== 0 || fix.lng !== 0;
-        if (!hasPosition || (fix.accuracyM ?? 0) > MAX_ACCURACY_M || fix.t <= this.lastTimeMs) return;
-        if (fix.t - (this.heldFix?.t ?? this.lastTimeMs) > MAX_GAP_MS) this.endSpan();
+        if (!hasPosition || (fix.accuracyM ?? 0) > MAX_ACCURACY_M || fix.t - this.lastTimeMs < MIN_INTERVAL_MS) return;
+        if (fix.t - (this.heldFix?.t ?? this.lastTimeMs) > MAX_FIX_GAP_MS) this.endSpan();
         this.lastTimeMs = fix.t;
 
         const { heldFix } = this;
