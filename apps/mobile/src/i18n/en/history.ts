@@ -6,4 +6,7 @@ export const history = {
     monthTotals_one: "{{count}} activity · {{distance}}",
     monthTotals_other: "{{count}} activities · {{distance}}",
     notUploaded: "Not uploaded yet",
+    rejected: "Only on this phone",
+    downloading: "Looking for activities in your account…",
+    downloadFailed: "Activities from another phone will appear here once we can reach Lapwing.",
 };

@@ -7,16 +7,13 @@ import { formatDuration } from "../../../i18n/formatter";
 
 type Props = { activity: ActivitySummary };
 
+/** The statistics that the heading does not show. */
 export function ActivityStatsSection({ activity: { type, stats, startedAtMs, endedAtMs } }: Props): ReactNode {
     const { t } = useTranslation();
     const formatter = useFormatter();
     const [sharpestTurn] = stats.sharpTurns;
     const tiles: Stat[] = [
-        { label: t("stats.distance"), ...formatter.formatDistance(stats.distanceM) },
-        { label: t("stats.movingTime"), value: formatDuration(stats.movingSeconds) },
-        { label: t("stats.pace"), ...formatter.formatPace(stats.avgSpeedMps) },
         { label: t("stats.elapsedTime"), value: formatDuration((endedAtMs - startedAtMs) / SECOND_MS) },
-        { label: t("stats.avgSpeed"), ...formatter.formatSpeed(stats.avgSpeedMps) },
         { label: t("stats.maxSpeed"), ...formatter.formatSpeed(stats.maxSpeedMps) },
         { label: t("stats.elevationGain"), ...formatter.formatLength(stats.elevGainM) },
         {
@@ -25,11 +22,14 @@ export function ActivityStatsSection({ activity: { type, stats, startedAtMs, end
         },
     ];
     if (type === "run") {
-        tiles.push({
-            label: t("stats.cadence"),
-            value: stats.cadenceSpm ? formatter.formatNumber(stats.cadenceSpm) : t("common.noValue"),
-            unit: t("units.cadence"),
-        });
+        tiles.push(
+            { label: t("stats.avgSpeed"), ...formatter.formatSpeed(stats.avgSpeedMps) },
+            {
+                label: t("stats.cadence"),
+                value: stats.cadenceSpm ? formatter.formatNumber(stats.cadenceSpm) : t("common.noValue"),
+                unit: t("units.cadence"),
+            },
+        );
     }
     return <StatGrid stats={tiles} />;
 }

@@ -1,11 +1,13 @@
-import { ACTIVITY_TYPES, type ActivityType } from "@lapwing/core";
+import { ACTIVITY_TYPES, type ActivitySummary, type ActivityType } from "@lapwing/core";
 import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ChipGroup } from "../../../components/ChipGroup";
+import { NoticeBanner } from "../../../components/NoticeBanner";
 import { PagedList } from "../../../components/PagedList";
 import { ScreenContainer } from "../../../components/ScreenContainer";
-import { useHistory } from "../../../hooks/activities/useActivities";
+import { useHistory, useHistoryDownload } from "../../../hooks/activities/useActivities";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
+import { DeleteActivityDialog } from "../../activity/components/DeleteActivityDialog";
 import { HistoryItem } from "../components/HistoryItem";
 import { MonthHeader } from "../components/MonthHeader";
 
@@ -13,7 +15,10 @@ export function HistoryScreen(): ReactNode {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
     const [type, setType] = useState<ActivityType | null>(null);
+    const [activityToDelete, setActivityToDelete] = useState<ActivitySummary | null>(null);
+    const closeDialog = (): void => setActivityToDelete(null);
     const query = useHistory(type);
+    const download = useHistoryDownload();
     const rows = useMemo(() => query.data?.flatMap((month) => [month, ...month.activities]), [query.data]);
     const filterOptions = [null, ...ACTIVITY_TYPES].map((value) => ({
         value,
@@ -26,14 +31,29 @@ export function HistoryScreen(): ReactNode {
                 items={rows}
                 getKey={(row) => ("month" in row ? row.month : row.id)}
                 getItemType={(row) => ("month" in row ? "month" : "activity")}
-                renderItem={(row) => ("month" in row ? <MonthHeader {...row} /> : <HistoryItem activity={row} />)}
+                renderItem={(row) =>
+                    "month" in row ? (
+                        <MonthHeader {...row} />
+                    ) : (
+                        <HistoryItem activity={row} onDelete={setActivityToDelete} />
+                    )
+                }
                 header={
-                    <ChipGroup
-                        label={t("history.filter.label")}
-                        options={filterOptions}
-                        value={type}
-                        onChange={setType}
-                    />
+                    <>
+                        <ChipGroup
+                            label={t("history.filter.label")}
+                            options={filterOptions}
+                            value={type}
+                            onChange={setType}
+                        />
+                        {rows?.length === 0 && download.data === undefined && (
+                            <NoticeBanner
+                                tone="primary"
+                                icon="cloud-download-outline"
+                                message={t(download.isError ? "history.downloadFailed" : "history.downloading")}
+                            />
+                        )}
+                    </>
                 }
                 empty={{
                     icon: "map-marker-path",
@@ -46,6 +66,9 @@ export function HistoryScreen(): ReactNode {
                     },
                 }}
             />
+            {activityToDelete && (
+                <DeleteActivityDialog activity={activityToDelete} onDeleted={closeDialog} onDismiss={closeDialog} />
+            )}
         </ScreenContainer>
     );
 }

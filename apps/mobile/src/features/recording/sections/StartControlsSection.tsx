@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { AppButton } from "../../../components/AppButton";
 import { useAction } from "../../../hooks/useAction";
 import { useServices } from "../../../providers/servicesContext";
@@ -13,8 +14,9 @@ export function StartControlsSection({ guidePolyline }: Props): ReactNode {
     const { recorder, preferences, adapters } = useServices();
     const [type, setType] = useState(useUserPreferences().lastActivityType);
     const start = useAction(async () => {
-        // A run records without the step sensor; it only lacks its cadence.
+        // Recording works without these: a run then lacks its cadence, and Android 13 hides the GPS notification.
         if (type === "run") await adapters.pedometer.requestPermission().catch(() => false);
+        if (Platform.OS === "android") await adapters.notifications.requestPermission().catch(() => false);
         await recorder.startRecording(type, guidePolyline);
         await preferences.user.update({ lastActivityType: type });
     });
