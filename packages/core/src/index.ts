@@ -20,5 +20,6 @@ export * from "./segments";
 export * from "./shop";
 export * from "./text/foldText";
 export * from "./time/durations";
+export * from "./time/localTime";
 export * from "./time/periods";
 export * from "./track";

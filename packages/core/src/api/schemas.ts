@@ -1,5 +1,5 @@
-import { tzOffset } from "@date-fns/tz";
 import { z } from "zod";
+import { isKnownTimeZone } from "../time/localTime";
 
 export const PAGE_SIZE = 20;
 export const MAX_TIME_MS = Date.UTC(2200, 0, 1);
@@ -21,10 +21,7 @@ export const currencySchema = z
     .regex(/^[A-Z]{3}$/);
 
 /** An IANA time zone name. */
-export const timeZoneSchema = z
-    .string()
-    .regex(/^[\w/+:-]{1,64}$/, { abort: true })
-    .refine((timeZone) => !Number.isNaN(tzOffset(timeZone, new Date(0))));
+export const timeZoneSchema = z.string().refine(isKnownTimeZone, "Unknown time zone");
 
 /** Matches what PostgreSQL cannot store: NUL and unpaired surrogates. */
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;

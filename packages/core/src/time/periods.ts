@@ -1,11 +1,4 @@
-import { TZDate } from "@date-fns/tz";
-import { addDays } from "date-fns/addDays";
-import { addMonths } from "date-fns/addMonths";
-import { addWeeks } from "date-fns/addWeeks";
-import { lightFormat } from "date-fns/lightFormat";
-import { startOfDay } from "date-fns/startOfDay";
-import { startOfISOWeek } from "date-fns/startOfISOWeek";
-import { startOfMonth } from "date-fns/startOfMonth";
+import { getLocalTime } from "./localTime";
 
 export type PeriodUnit = "day" | "week" | "month";
 
@@ -17,19 +10,13 @@ export type Period = {
     endTimeMs: number;
 };
 
-const PERIOD_FUNCTIONS = {
-    day: { getStart: startOfDay, add: addDays },
-    week: { getStart: startOfISOWeek, add: addWeeks },
-    month: { getStart: startOfMonth, add: addMonths },
-};
-
 /** Returns the day, week (from Monday 00:00) or month that contains `timeMs` in `timeZone`. */
 export function getPeriod(unit: PeriodUnit, timeMs: number, timeZone: string): Period {
-    const { getStart, add } = PERIOD_FUNCTIONS[unit];
-    const start = getStart(new TZDate(timeMs, timeZone));
+    const startUnit = unit === "week" ? "isoWeek" : unit;
+    const start = getLocalTime(timeMs, timeZone).startOf(startUnit);
     return {
-        startDate: lightFormat(start, "yyyy-MM-dd"),
-        startTimeMs: start.getTime(),
-        endTimeMs: getStart(add(start, 1)).getTime(),
+        startDate: start.format("YYYY-MM-DD"),
+        startTimeMs: start.valueOf(),
+        endTimeMs: start.clone().add(1, unit).startOf(startUnit).valueOf(),
     };
 }

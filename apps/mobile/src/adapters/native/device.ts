@@ -1,4 +1,4 @@
-import { countryCodeSchema } from "@lapwing/core";
+import { countryCodeSchema, guessTimeZone, isKnownTimeZone } from "@lapwing/core";
 import NetInfo from "@react-native-community/netinfo";
 import { randomUUID } from "expo-crypto";
 import { getCalendars, getLocales } from "expo-localization";
@@ -25,7 +25,11 @@ export const locale: LocaleAdapter = {
     // A region can be a numeric area code, such as 419 for Latin America.
     getRegionCode: () => countryCodeSchema.safeParse(getLocales()[0].regionCode).data ?? null,
     getLanguageTag: () => getLocales()[0].languageTag,
-    getTimeZone: () => getCalendars()[0].timeZone ?? "UTC",
+    getTimeZone() {
+        // A phone can be in a zone that is newer than the bundled data.
+        const { timeZone } = getCalendars()[0];
+        return timeZone && isKnownTimeZone(timeZone) ? timeZone : guessTimeZone();
+    },
 };
 
 export const system: SystemAdapter = {
