@@ -14,7 +14,7 @@ export type FakeStripe = {
     account: StripeAccount;
     webhooks: WebhookSender;
     faults: StripeFaults;
-    /** Serves the fake card sheet. */
+    /** Serves the fake card sheet and the dev panel. */
     controlRouter: Router;
     close(): Promise<void>;
 };
@@ -25,8 +25,15 @@ const sheetRequestSchema = z.object({
     isAuthenticated: z.boolean().optional(),
 });
 
-function createControlRouter(account: StripeAccount): Router {
-    return Router().post("/sheet", (request, response) => {
+function createControlRouter(account: StripeAccount, webhooks: WebhookSender): Router {
+    const router = Router();
+    router.get("/hold", (_request, response) => response.json(webhooks.isHolding));
+    router.post("/hold", async (request, response) => {
+        webhooks.isHolding = z.object({ isHolding: z.boolean() }).parse(request.body).isHolding;
+        await webhooks.deliverHeldEvents();
+        response.json(webhooks.isHolding);
+    });
+    return router.post("/sheet", (request, response) => {
         const { clientSecret, cardNumber, isAuthenticated } = sheetRequestSchema.parse(request.body);
         const intent = account.getIntent(clientSecret);
         if (intent.status.startsWith("requires_")) {
@@ -50,7 +57,7 @@ export async function startFakeStripe(apiUrl: string): Promise<FakeStripe> {
         webhooks,
         faults,
         processor: connectToFakeStripe(url),
-        controlRouter: createControlRouter(account),
+        controlRouter: createControlRouter(account, webhooks),
         async close() {
             webhooks.isHolding = true;
             await webhooks.waitUntilIdle();
