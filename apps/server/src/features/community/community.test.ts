@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS, decodePolyline, getDistanceM, MIN_HIDDEN_RADIUS_M, resamplePath, type NewPost } from "@lapwing/core";
+import { makeFriends } from "@lapwing/dev/server/makeFriends";
 import { signInAthlete, uploadActivity, type TestAthlete } from "@lapwing/dev/server/testClient";
 import { uploadLandscape } from "@lapwing/dev/server/testPhotos";
+import { connectTestSocket, startDuel } from "@lapwing/dev/server/testSocket";
 import { DEMO_ROUTES } from "@lapwing/dev/shared/demoTown";
 import { test } from "@lapwing/dev/test/backendTest";
 import { expect } from "vitest";
@@ -60,6 +62,17 @@ test("only an own activity can be posted, and deleting it deletes the post", asy
     expect(post.kind).toBe("activity");
     await ana.call("deleteActivity", { params: { id: activityId } });
     await expectPostUnavailable(ben, post.id);
+});
+
+test("only the winner can post a duel", async ({ ana, ben, backend }) => {
+    await makeFriends(ana, ben);
+    const [anaSocket, benSocket] = await Promise.all(
+        [ana, ben].map((athlete) => connectTestSocket(backend.apiUrl, athlete)),
+    );
+    const { raceId: duelId } = await startDuel(anaSocket!, benSocket!);
+    await benSocket!.call("duel:forfeit", { raceId: duelId });
+    await expect(createPost(ben, { win: { duelId } })).rejects.toThrow("status=404");
+    expect(await createPost(ana, { win: { duelId } })).toMatchObject({ kind: "win", duelDistanceM: 1000 });
 });
 
 test("text is limited in characters, kept as typed, and needed in a post without other content", async ({ ana }) => {

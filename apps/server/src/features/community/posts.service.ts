@@ -14,7 +14,7 @@ const MAX_ROUTE_PATH_COUNT = 100;
 
 /** Sending an id again replaces that post's content, so a retry posts once and keeps the edits made before it. */
 export async function savePost({ database, clock }: ServerContext, userId: string, post: NewPost): Promise<void> {
-    const { id, text, photoKeys, activityId } = post;
+    const { id, text, photoKeys, activityId, win } = post;
     await database.transaction().execute(async (transaction) => {
         await lockUser(transaction, userId);
         const content = {
@@ -22,7 +22,7 @@ export async function savePost({ database, clock }: ServerContext, userId: strin
             activityId,
             kind: getPostKind(post),
             activity: activityId && JSON.stringify(await buildPostedActivity(transaction, userId, activityId)),
-            duelDistanceM: null,
+            duelDistanceM: win?.duelId ? await getWonDuelDistanceM(transaction, userId, win.duelId) : null,
         };
         await transaction
             .insertInto("posts")
@@ -71,4 +71,14 @@ async function buildPostedActivity(database: Database, userId: string, activityI
     const longestPaths = paths.sort((left, right) => right.length - left.length).slice(0, MAX_ROUTE_PATH_COUNT);
     const polylines = encodeSimplifiedPaths(longestPaths, MAX_ROUTE_POINT_COUNT);
     return { type, startedAtMs, timeZone, distanceM, movingSeconds, avgSpeedMps, sharpTurns, polylines };
+}
+
+async function getWonDuelDistanceM(database: Database, userId: string, duelId: string): Promise<number> {
+    const duel = await database
+        .selectFrom("duels")
+        .select("distanceM")
+        .where("id", "=", duelId)
+        .where("winnerId", "=", userId)
+        .executeTakeFirstOrThrow(() => createNotFoundError("duel", duelId));
+    return duel.distanceM;
 }
