@@ -35,7 +35,7 @@ export class RecorderService {
         this.base.session.onUserChange((userId) => runInBackground("restoreRecording", this.restoreRecording(userId)));
     }
 
-    /** Returns the points so far. The caller must not change them. */
+    /** Returns the points so far, in time order: a late fix is inserted. The caller must not change them. */
     getTrack(): Track | null {
         return this.recording && { ...this.recording.header, points: this.recording.points };
     }

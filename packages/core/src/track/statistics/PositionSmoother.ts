@@ -77,6 +77,15 @@ export class PositionSmoother implements FixSink {
             lngSum += weight * (wrapDegrees(before.lng - lng) + wrapDegrees(after.lng - before.lng) * fraction);
         }
         if (weightSum === 1) return fix;
-        return { ...fix, lat: lat + latSum / weightSum, lng: wrapDegrees(lng + lngSum / weightSum) };
+        const { altM, accuracyM, speedMps, steps } = fix;
+        return {
+            t,
+            lat: lat + latSum / weightSum,
+            lng: wrapDegrees(lng + lngSum / weightSum),
+            altM,
+            accuracyM,
+            speedMps,
+            steps,
+        };
     }
 }

@@ -1,4 +1,4 @@
-import { getHeadingDeg, wrapDegrees } from "../../geo/geometry";
+import { projectPosition } from "../../geo/geometry";
 import type { SharpTurn, TrackSample } from "../track";
 
 const MIN_ANGLE_DEG = 60;
@@ -6,6 +6,16 @@ const LEG_LENGTH_M = 15;
 const MERGE_DISTANCE_M = 30;
 const MAX_TURN_COUNT = 5;
 
+function getTurnAngleDeg(entry: TrackSample, apex: TrackSample, exit: TrackSample): number {
+    const before = projectPosition(apex, entry);
+    const after = projectPosition(apex, exit);
+    const crossProduct = before.x * after.y - before.y * after.x;
+    const dotProduct = before.x * after.x + before.y * after.y;
+    // A leg without length has no heading. `0 - 0` is +0 and gives no turn, where -0 would give 180°.
+    return (Math.atan2(Math.abs(crossProduct), 0 - dotProduct) * 180) / Math.PI;
+}
+
+/** Compares the headings over a leg before and after each sample, and keeps the sharpest apex of each turn. */
 export class TurnDetector {
     private window: TrackSample[] = [];
     private apexIndex = 0;
@@ -27,7 +37,7 @@ export class TurnDetector {
             }
             const entry = window[0] ?? apex;
             if (apex.distanceM - entry.distanceM < LEG_LENGTH_M) continue;
-            const angleDeg = Math.abs(wrapDegrees(getHeadingDeg(apex, sample) - getHeadingDeg(entry, apex)));
+            const angleDeg = getTurnAngleDeg(entry, apex, sample);
             if (angleDeg > MIN_ANGLE_DEG) this.addCandidate(apex, angleDeg);
         }
     }

@@ -1,20 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { LocationPermission } from "../../../adapters/location";
 import { AsyncContent } from "../../../components/AsyncContent";
 import { EmptyState } from "../../../components/EmptyState";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { ScreenContainer } from "../../../components/ScreenContainer";
 import { useLocationPermission, useLocationPermissionRequest } from "../../../hooks/location/useLocationPermission";
 import { useOpenAppSettings } from "../../../hooks/useOpenAppSettings";
+import { findLocationBlocker } from "../../../services/recording/findLocationBlocker";
 
-type Blocker = "undetermined" | "denied" | "approximate" | "serviceDisabled";
-
-export function findLocationBlocker({ level, isPrecise, isServiceEnabled }: LocationPermission): Blocker | null {
-    if (!isServiceEnabled) return "serviceDisabled";
-    if (level === "undetermined" || level === "denied") return level;
-    return isPrecise ? null : "approximate";
-}
+export { findLocationBlocker };
 
 type Props = {
     /** Set during a recording, whose controls must stay reachable. */

@@ -1,7 +1,9 @@
+import type { ActivityType } from "@lapwing/core";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ScreenContainer } from "../../../components/ScreenContainer";
 import { useRecording } from "../../../store/recording.store";
+import { ActiveRaceCard } from "../../race/components/ActiveRaceCard";
 import { LocationGate, LocationWarning } from "../components/LocationGate";
 import { StorageFailureBanner } from "../components/StorageFailureBanner";
 import { LiveControlsSection } from "../sections/LiveControlsSection";
@@ -9,7 +11,7 @@ import { LiveFiguresSection } from "../sections/LiveFiguresSection";
 import { LiveMapSection } from "../sections/LiveMapSection";
 import { StartControlsSection } from "../sections/StartControlsSection";
 
-type Props = StaticScreenProps<{ guidePolyline?: string } | undefined>;
+type Props = StaticScreenProps<{ guidePolyline?: string; activityType?: ActivityType } | undefined>;
 
 export function RecordingScreen({ route }: Props): ReactNode {
     const recording = useRecording();
@@ -21,10 +23,11 @@ export function RecordingScreen({ route }: Props): ReactNode {
                     recording ? (
                         <LiveControlsSection recording={recording} />
                     ) : (
-                        <StartControlsSection guidePolyline={guidePolyline} />
+                        <StartControlsSection initialType={route.params?.activityType} guidePolyline={guidePolyline} />
                     )
                 }
             >
+                <ActiveRaceCard />
                 <StorageFailureBanner recording={recording} />
                 <LocationWarning />
                 <LiveMapSection recording={recording} guidePolyline={guidePolyline} />

@@ -1,3 +1,4 @@
+import type { ActivityType } from "@lapwing/core";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
@@ -7,12 +8,13 @@ import { useServices } from "../../../providers/servicesContext";
 import { useUserPreferences } from "../../../store/preferences.store";
 import { ActivityTypeChoice } from "../components/ActivityTypeChoice";
 
-type Props = { guidePolyline: string | null };
+type Props = { guidePolyline: string | null; initialType?: ActivityType };
 
-export function StartControlsSection({ guidePolyline }: Props): ReactNode {
+export function StartControlsSection({ guidePolyline, initialType }: Props): ReactNode {
     const { t } = useTranslation();
     const { recorder, preferences, adapters } = useServices();
-    const [type, setType] = useState(useUserPreferences().lastActivityType);
+    const { lastActivityType } = useUserPreferences();
+    const [type, setType] = useState(initialType ?? lastActivityType);
     const start = useAction(async () => {
         // Recording works without these: a run then lacks its cadence, and Android 13 hides the GPS notification.
         if (type === "run") await adapters.pedometer.requestPermission().catch(() => false);
