@@ -140,7 +140,7 @@ export class PhonePage {
                 await page.waitForTimeout(300);
                 await page.screenshot({
                     path: `screenshots/${name}.${size.width}.${colorScheme}.png`,
-                    style: ".panel-toggle { display: none }",
+                    style: rootSelector === ".phone" ? ".panel-toggle { display: none }" : undefined,
                 });
             }
         }
