@@ -1,6 +1,6 @@
-import { MINUTE_MS, RACE_COUNTDOWN_MS } from "@lapwing/core";
+import { DAY_MS, MINUTE_MS, RACE_COUNTDOWN_MS } from "@lapwing/core";
 import { makeFriends } from "@lapwing/dev/server/makeFriends";
-import { signInAthlete } from "@lapwing/dev/server/testClient";
+import { signInAthlete, uploadActivity } from "@lapwing/dev/server/testClient";
 import { buildDuelInvite, connectTestSocket } from "@lapwing/dev/server/testSocket";
 import { TOWN_CENTER } from "@lapwing/dev/shared/demoTown";
 import { expect, test } from "./support/fixtures";
@@ -99,7 +99,7 @@ test("an invite waits for an offline friend, and can be declined or expire", asy
     await phone.tapButton("New duel");
     await phone.tapChip(LONG_NAME);
     await phone.tapButton("Send invite");
-    await expect(phone.getText(`${LONG_NAME} is offline.`)).toBeVisible();
+    await expect(phone.getText(`${LONG_NAME} was offline`)).toBeVisible();
     await phone.checkScreen("duel-waiting");
     await phone.advanceClock(10 * MINUTE_MS);
     await expect(phone.getText("Invite expired")).toBeVisible();
@@ -198,4 +198,21 @@ test("a drag sprint saves the running activity first, and sets a personal best o
     await phone.openTab("History");
     await expect(phone.getButton(/run.*0\.60 km/)).toBeVisible();
     await expect(phone.getButton(/run.*0\.2\d km/)).toBeVisible();
+});
+
+test("a former segment holder is told, and can open the segment", async ({ phone, backend }) => {
+    const [ana, ben] = [await phone.signIn("Ana"), await signInAthlete(backend, "Ben")];
+    const startTimeMs = backend.clock.now() - DAY_MS;
+    const { id: activityId } = await uploadActivity(ana, { startTimeMs });
+    await ana.call("createSegment", {
+        body: { activityId, name: "Canal sprint", startDistanceM: 50, endDistanceM: 400 },
+    });
+    await uploadActivity(ben, { startTimeMs, speedMps: 4 });
+    await phone.openTab("Race");
+    await expect(phone.getText("Ben took “Canal sprint” from you.").first()).toBeVisible();
+    await phone.checkScreen("race-segment-lost");
+    await phone.tapButton("Win it back");
+    await expect(phone.page.getByRole("heading", { name: "Canal sprint" })).toBeVisible();
+    await phone.tapButton("Back");
+    await expect(phone.getButton("Win it back")).toBeHidden();
 });

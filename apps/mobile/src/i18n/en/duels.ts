@@ -21,7 +21,8 @@ export const duels = {
         waitingHint: "You can put your phone away. The countdown starts as soon as they accept.",
         received: "{{name}} challenges you",
         receivedHint: "Accept when you're ready to go. You both start 10 seconds later.",
-        friendOffline: "{{name}} is offline. They'll see your invite if they open Lapwing before it expires.",
+        friendOffline:
+            "{{name}} was offline when you sent this. They'll see it if they open Lapwing before it expires.",
         expiresIn: "Expires in",
         course: "Race",
     },
@@ -34,7 +35,7 @@ export const duels = {
         title: "Give up this duel?",
         message: "{{name}} wins. Your activity keeps recording.",
     },
-    status: { sent: "Invite sent", received: "Your turn", live: "Live", won: "Won", lost: "Lost", none: "No result" },
+    status: { sent: "Invite sent", received: "Invite", live: "Live", won: "Won", lost: "Lost", none: "No result" },
     won: {
         title: "You won",
         finish: "You reached the finish before {{name}}.",

@@ -12,7 +12,7 @@ export const race = {
     unfinished: { title: "Not finished", message: "The recording ended before you reached the finish." },
     ownTime: "Your time",
     getReady: "Get ready",
-    countdownHint: "Three short buzzes, then a long one for go.",
+    countdownHint: "Go on the long buzz.",
     go: "Go!",
     finished: "Finished",
     signals: {
@@ -46,7 +46,6 @@ export const race = {
         newBest: "New personal best",
         complete: "Sprint complete",
         implausible: "That's too fast to be right, so it isn't a personal best. GPS may have jumped.",
-        again: "Sprint again",
         postText: "New personal best: {{course}} in {{time}}.",
     },
     ghost: {

@@ -1,4 +1,3 @@
-import type { Duel } from "@lapwing/core";
 import { DuelScreen } from "../../features/duels/screens/DuelScreen";
 import { DuelsScreen } from "../../features/duels/screens/DuelsScreen";
 import { NewDuelScreen } from "../../features/duels/screens/NewDuelScreen";

@@ -19,6 +19,7 @@ export class DuelSweeper {
 
     async sweepDuels(): Promise<void> {
         const { context } = this;
+        const startUptimeMs = performance.now();
         const dueDuels = (await listAllOpenDuels(context.database)).filter(
             (duel) => reduceDuel(duel, this.createPresenceActions(duel), context.clock.now()) !== duel,
         );
@@ -28,7 +29,7 @@ export class DuelSweeper {
                 () => new Map(dueDuels.map((duel) => [duel.id, this.createPresenceActions(duel)])),
             );
         }
-        this.lastSweepUptimeMs = performance.now();
+        this.lastSweepUptimeMs = startUptimeMs;
     }
 
     private createPresenceActions({ inviterId, inviteeId }: DuelState): DuelAction[] {

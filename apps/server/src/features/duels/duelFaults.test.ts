@@ -6,8 +6,10 @@ import { signInAthlete } from "@lapwing/dev/server/testClient";
 import { connectTestSocket, startDuel } from "@lapwing/dev/server/testSocket";
 import { DevClock } from "@lapwing/dev/shared/DevClock";
 import { sql } from "kysely";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { createLogger } from "../../logger";
+
+const readDuelRow = ({ database }: DevBackend) => database.selectFrom("duels").selectAll().executeTakeFirstOrThrow();
 
 /** Starts a 1 km ride between athletes who are connected to two servers that share only a database. */
 async function startClusterDuel() {
@@ -54,17 +56,31 @@ test("a duel survives a restart that takes longer than the disconnect limit", as
     await stopServers();
     clock.advanceTime(2 * MINUTE_MS);
     const restartTimeMs = clock.now();
-    const { apiUrl, database } = await startServer();
-    const readRow = () => database.selectFrom("duels").selectAll().executeTakeFirstOrThrow();
-    await expect.poll(async () => (await readRow()).progress.invitee.seenAtMs).toBeGreaterThanOrEqual(restartTimeMs);
+    const server = await startServer();
+    await expect
+        .poll(async () => (await readDuelRow(server)).progress.invitee.seenAtMs)
+        .toBeGreaterThanOrEqual(restartTimeMs);
 
-    const anaSocket = await connectTestSocket(apiUrl, ana);
+    const anaSocket = await connectTestSocket(server.apiUrl, ana);
     expect(await anaSocket.call("duel:sync", { raceIds: [] })).toMatchObject([
         { status: "live", opponentProgress: { distanceM: 300 } },
     ]);
     await anaSocket.call("duel:progress", buildReport(1000));
-    await (await connectTestSocket(apiUrl, ben)).call("duel:progress", buildReport(900));
-    expect(await readRow()).toMatchObject({ winnerId: ana.id, endReason: "finish" });
+    await (await connectTestSocket(server.apiUrl, ben)).call("duel:progress", buildReport(900));
+    expect(await readDuelRow(server)).toMatchObject({ winnerId: ana.id, endReason: "finish" });
+});
+
+test("a duel survives a stall of the servers that takes longer than the disconnect limit", async () => {
+    const { clock, anaServer } = await startClusterDuel();
+    const getUptimeMs = performance.now.bind(performance);
+    const uptimeSpy = vi.spyOn(performance, "now").mockImplementation(() => getUptimeMs() + 2 * MINUTE_MS);
+    onTestFinished(() => uptimeSpy.mockRestore());
+    clock.advanceTime(2 * MINUTE_MS);
+    const recoveryTimeMs = clock.now();
+    await expect
+        .poll(async () => (await readDuelRow(anaServer)).progress.invitee.seenAtMs)
+        .toBeGreaterThanOrEqual(recoveryTimeMs);
+    expect((await readDuelRow(anaServer)).status).toBe("live");
 });
 
 test("the first athlete to report after a restart does not win by the opponent's absence", async () => {

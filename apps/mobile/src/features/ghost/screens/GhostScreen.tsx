@@ -15,6 +15,8 @@ import { GpsChip } from "../../recording/components/GpsChip";
 import { LocationGate, LocationWarning } from "../../recording/components/LocationGate";
 import { GhostLoader } from "../components/GhostLoader";
 
+const MAP_HEIGHT = 340;
+
 type Props = StaticScreenProps<{ activityId: string }>;
 
 export function GhostScreen({ route }: Props): ReactNode {
@@ -49,10 +51,10 @@ export function GhostScreen({ route }: Props): ReactNode {
                                 { label: t("stats.distance"), ...formatter.formatDistance(ghost.stats.distanceM) },
                             ]}
                         />
-                        <RouteMap label={t("race.ghost.map")} paths={ghost.spans} height={0}>
+                        <NoticeBanner tone="primary" message={t("race.ghost.hint")} />
+                        <RouteMap label={t("race.ghost.map")} paths={ghost.spans} height={MAP_HEIGHT}>
                             <GpsChip isRecording={false} />
                         </RouteMap>
-                        <NoticeBanner tone="primary" message={t("race.ghost.hint")} />
                     </ScreenContainer>
                 )}
             </GhostLoader>

@@ -28,7 +28,7 @@ export function LiveGhostSection({ race, progress, recording, ghost }: Props): R
         <LiveRaceContainer
             footer={<LiveControlsSection recording={recording} />}
             extraMarkers={
-                position ? [{ id: "ghost", position, color: colors.primary, label: t("race.ghost.marker") }] : []
+                position ? [{ id: "ghost", position, color: colors.text, label: t("race.ghost.marker") }] : []
             }
         >
             <RaceCountdown startTimeMs={race.startTimeMs}>

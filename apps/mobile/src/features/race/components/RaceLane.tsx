@@ -15,7 +15,7 @@ type Props = {
     figure?: string;
 };
 
-/** One competitor's line towards the finish. Its colors match the markers on the map. */
+/** One competitor's line towards the finish. */
 export function RaceLane({ name, distanceM, courseDistanceM, isOwn, figure }: Props): ReactNode {
     const formatter = useFormatter();
     return (

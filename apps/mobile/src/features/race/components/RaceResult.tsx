@@ -86,4 +86,6 @@ export function RaceResult({ title, message, activityId, win, children }: Props)
     );
 }
 
-const styles = StyleSheet.create({ verdict: { alignItems: "center", paddingVertical: SPACING.gap } });
+const styles = StyleSheet.create({
+    verdict: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingVertical: SPACING.gap },
+});
