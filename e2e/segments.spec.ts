@@ -40,6 +40,7 @@ test("an athlete creates a segment, loses it to a rival and claims it back", asy
 
     const rival = await signInAthlete(backend, "Bartholomew Featherstonehaugh");
     await uploadActivity(rival, { path, speedMps: 4, startTimeMs: backend.clock.now() - HOUR_MS });
+    await expect(phone.getText("took “Garden Lane hairpin” from you")).toBeVisible();
     await phone.launchApp();
     await phone.openTab("Race");
     await phone.tapButton(/Segments/);

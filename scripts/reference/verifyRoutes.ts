@@ -12,7 +12,6 @@ import {
     type Challenge,
     type LatLng,
     type Track,
-    type TrackPoint,
     type UploadedActivity,
 } from "@lapwing/core";
 import { startDevBackend, type DevBackend } from "@lapwing/dev/server/startDevBackend";

@@ -41,6 +41,10 @@ test("the line across a pause does not count", () => {
     expect(isCompletedBy([points.slice(0, 100), points.slice(200)])).toBe(false);
 });
 
+test("the line across more than 10 min without a fix does not count", () => {
+    expect(isRouteCompleted(parsePath(LINE), followPath(parsePath(LINE), 601))).toBe(false);
+});
+
 test("an empty route or track is not completed", () => {
     expect(isRouteCompleted([], followPath(parsePath(LINE)))).toBe(false);
     expect(isRouteCompleted(parsePath(LINE), [])).toBe(false);

@@ -5,7 +5,7 @@ import type { TrackPoint } from "../track/track";
 import { TrackIndex, type Visit } from "./TrackIndex";
 
 export const ROUTE_TOLERANCE_M = 25;
-export const MIN_ROUTE_COVERAGE = 0.9;
+const MIN_ROUTE_COVERAGE = 0.9;
 const ROUTE_POINT_SPACING_M = 10;
 
 type OffsetRange = Pick<Visit, "entryOffset" | "exitOffset">;
@@ -60,5 +60,5 @@ export class RouteMatcher {
 
 /** Returns whether at least 90% of `route` lies within 25 m of the line through `points`, visited in order. */
 export function isRouteCompleted(route: readonly LatLng[], points: readonly TrackPoint[]): boolean {
-    return new RouteMatcher(route, new TrackIndex([points])).isCompleted();
+    return new RouteMatcher(route, TrackIndex.fromFixes(points)).isCompleted();
 }

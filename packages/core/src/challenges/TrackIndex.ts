@@ -1,6 +1,6 @@
 import Flatbush from "flatbush";
 import { METERS_PER_DEGREE, projectPosition, wrapDegrees, type LatLng } from "../geo/geometry";
-import type { TrackPoint } from "../track/track";
+import { MAX_FIX_GAP_MS, type TrackPoint } from "../track/track";
 
 /** The closest point of one edge. A track offset is the index of an edge plus a fraction of that edge. */
 export type Approach = { offset: number; timeMs: number; distanceM: number };
@@ -39,6 +39,16 @@ export class TrackIndex {
             );
         }
         this.tree.finish();
+    }
+
+    /** Indexes fixes in time order, with a span boundary at each long gap. */
+    static fromFixes(fixes: readonly Fix[]): TrackIndex {
+        const spans: Fix[][] = [];
+        fixes.forEach((fix, index) => {
+            if (fix.t - (fixes[index - 1]?.t ?? -Infinity) > MAX_FIX_GAP_MS) spans.push([]);
+            spans.at(-1)?.push(fix);
+        });
+        return new TrackIndex(spans);
     }
 
     /** Returns the visits to the circle of `radiusM` around `center`, in track order. */

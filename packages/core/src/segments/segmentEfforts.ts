@@ -20,7 +20,7 @@ type Match = { startTimeMs: number; endTimeMs: number; cost: number };
 
 /** Returns each traversal of `route` by `points`, in time order. */
 export function findSegmentEfforts(route: readonly LatLng[], points: readonly TrackPoint[]): SegmentEffortTime[] {
-    return findIndexedSegmentEfforts(route, new TrackIndex([points]));
+    return findIndexedSegmentEfforts(route, TrackIndex.fromFixes(points));
 }
 
 /** `findSegmentEfforts` for a track that is indexed once and matched with many segments. */

@@ -26,10 +26,9 @@ export function useActivitySegments(activityId: string): ApiQuery<"listActivityS
     return useApiQuery("listActivitySegments", { params: { id: activityId } });
 }
 
-export function useCreateSegment(onSuccess: (segment: { id: string }) => void): ApiMutation<"createSegment"> {
+export function useCreateSegment(): ApiMutation<"createSegment"> {
     return useApiMutation("createSegment", {
         invalidates: ["listNearbySegments", "listActivitySegments"],
         isErrorHandled: true,
-        onSuccess,
     });
 }

@@ -11,13 +11,14 @@ import {
     type SegmentDetail,
 } from "@lapwing/core";
 import { sort } from "d3-array";
-import { sql } from "kysely";
+import { sql, type Expression, type SqlBool } from "kysely";
 import { z } from "zod";
 import type { Database } from "../../database/connection";
 import { buildSearchAreas, selectNearestRows } from "../../database/spatial";
 import { createNotFoundError } from "../../http/HttpError";
 import { buildPage, PAGE_QUERY_LIMIT, parseCursor } from "../../http/pagination";
 import type { AnalyzedActivity } from "../activities/activities.repository";
+import { isUserVisibleTo, selectHiddenUserIds } from "../friends/friends.repository";
 
 const NEARBY_RADIUS_M = 25_000;
 /** The index orders by planar degrees, so more rows are read than are listed and then ordered by true distance. */
@@ -28,29 +29,35 @@ const MAX_SEARCH_AREA_COUNT = 1000;
 /** The elapsed time, effort id and rank of the last entry. */
 const boardCursorSchema = z.tuple([z.int(), z.int(), z.int32()]);
 
-/** The rows of every board, without deleted athletes. A board is ordered by `elapsed_s, effort_id`. */
-const BOARD = sql`(
-    SELECT segment_bests.*,
-        json_build_object('id', users.id, 'displayName', display_name, 'avatarKey', avatar_key) AS athlete
-    FROM segment_bests JOIN users ON users.id = user_id AND deleted_at IS NULL
-) AS board`;
+/** A FROM item with the entries of every board whose `users` row meets `isListed`. */
+function selectBoard(isListed: Expression<SqlBool>): Expression<unknown> {
+    return sql`(
+        SELECT segment_bests.*,
+            json_build_object('id', users.id, 'displayName', display_name, 'avatarKey', avatar_key) AS athlete
+        FROM segment_bests JOIN users ON users.id = user_id WHERE ${isListed}
+    ) AS board`;
+}
 
-const HOLDER_COLUMN = sql`(
-    SELECT json_build_object('athlete', athlete, 'elapsedS', elapsed_s) FROM ${BOARD}
-    WHERE board.segment_id = segments.id ORDER BY elapsed_s, effort_id LIMIT 1
-) AS holder`;
+function selectHolderColumn(isListed: Expression<SqlBool>): Expression<unknown> {
+    return sql`(
+        SELECT json_build_object('athlete', athlete, 'elapsedS', elapsed_s) FROM ${selectBoard(isListed)}
+        WHERE board.segment_id = segments.id ORDER BY elapsed_s, effort_id LIMIT 1
+    ) AS holder`;
+}
 
-/** Selects a `Segment` from `segments`. */
-const SEGMENT_COLUMNS = sql`segments.id, name, type, polyline, length_m, ${HOLDER_COLUMN}`;
+/** The columns of a `Segment`, for a query on `segments`. */
+function selectSegmentColumns(viewerId: string): Expression<unknown> {
+    return sql`segments.id, name, type, polyline, length_m, ${selectHolderColumn(isUserVisibleTo(viewerId))}`;
+}
 
-export async function listNearbySegments(database: Database, center: LatLng): Promise<Segment[]> {
+export async function listNearbySegments(database: Database, viewerId: string, center: LatLng): Promise<Segment[]> {
     const nearest = selectNearestRows("segments", {
         center,
         radiusM: NEARBY_RADIUS_M,
         rowCount: NEARBY_CANDIDATE_COUNT,
     });
     const { rows } = await sql<Segment & LatLng>`
-        SELECT ${SEGMENT_COLUMNS}, start_position[0] AS lng, start_position[1] AS lat FROM ${nearest} AS segments
+        SELECT ${selectSegmentColumns(viewerId)}, start_position[0] AS lng, start_position[1] AS lat FROM ${nearest} AS segments
     `.execute(database);
     return sort(rows, (row) => getDistanceM(center, row)).slice(0, PAGE_SIZE);
 }
@@ -73,26 +80,27 @@ export async function listSegmentsAlongTrack(
     return rows;
 }
 
+/** Ignores blocks, so that blocking the holder does not win a segment. */
 export async function listHolders(
     database: Database,
     segmentIds: string[],
 ): Promise<Pick<Segment, "id" | "name" | "holder">[]> {
     const { rows } = await sql<Pick<Segment, "id" | "name" | "holder">>`
-        SELECT id, name, ${HOLDER_COLUMN} FROM segments WHERE id = ANY(${segmentIds})
+        SELECT id, name, ${selectHolderColumn(sql`deleted_at IS NULL`)} FROM segments WHERE id = ANY(${segmentIds})
     `.execute(database);
     return rows;
 }
 
 /** @throws HttpError 404. */
-export async function getSegment(database: Database, userId: string, segmentId: string): Promise<SegmentDetail> {
+export async function getSegment(database: Database, viewerId: string, segmentId: string): Promise<SegmentDetail> {
     const { rows } = await sql<SegmentDetail>`
-        SELECT ${SEGMENT_COLUMNS}, (
+        SELECT ${selectSegmentColumns(viewerId)}, (
             SELECT json_build_object('elapsedS', own.elapsed_s, 'rank', (
                 SELECT count(*) FROM segment_bests
                 WHERE segment_id = ${segmentId} AND (elapsed_s, effort_id) <= (own.elapsed_s, own.effort_id)
-                    AND user_id NOT IN (SELECT id FROM users WHERE deleted_at IS NOT NULL)
+                    AND user_id NOT IN (${selectHiddenUserIds(viewerId)})
             ))
-            FROM segment_bests AS own WHERE own.user_id = ${userId} AND own.segment_id = segments.id
+            FROM segment_bests AS own WHERE own.user_id = ${viewerId} AND own.segment_id = segments.id
         ) AS own_best
         FROM segments WHERE id = ${segmentId}
     `.execute(database);
@@ -102,12 +110,13 @@ export async function getSegment(database: Database, userId: string, segmentId: 
 
 export async function listSegmentBoard(
     database: Database,
+    viewerId: string,
     segmentId: string,
     cursor: string | undefined,
 ): Promise<Page<SegmentBoardEntry>> {
     const [lastElapsedS, lastEffortId, lastRank] = parseCursor(cursor, boardCursorSchema) ?? [0, 0, 0];
     const { rows } = await sql<Omit<SegmentBoardEntry, "rank"> & { effortId: number }>`
-        SELECT athlete, elapsed_s, effort_id FROM ${BOARD}
+        SELECT athlete, elapsed_s, effort_id FROM ${selectBoard(isUserVisibleTo(viewerId))}
         WHERE segment_id = ${segmentId} AND (elapsed_s, effort_id) > (${lastElapsedS}, ${lastEffortId})
         ORDER BY elapsed_s, effort_id LIMIT ${PAGE_QUERY_LIMIT}
     `.execute(database);
@@ -116,9 +125,13 @@ export async function listSegmentBoard(
 }
 
 /** Returns the segments in the order in which the activity reached them. */
-export async function listActivitySegments(database: Database, activityId: string): Promise<ActivitySegment[]> {
+export async function listActivitySegments(
+    database: Database,
+    viewerId: string,
+    activityId: string,
+): Promise<ActivitySegment[]> {
     const { rows } = await sql<Segment & Omit<ActivitySegment, "segment">>`
-        SELECT ${SEGMENT_COLUMNS},
+        SELECT ${selectSegmentColumns(viewerId)},
             json_agg(efforts.elapsed_s ORDER BY started_at) AS elapsed_times_s,
             count(segment_bests.effort_id) > 0 AS is_personal_best
         FROM segment_efforts AS efforts

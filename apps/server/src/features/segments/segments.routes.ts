@@ -8,13 +8,13 @@ import { createSegment } from "./segments.service";
 export function createSegmentsRoutes(context: ServerContext): RouteHandlers<typeof segmentsContracts> {
     const { database } = context;
     return {
-        listNearbySegments: ({ query }) => listNearbySegments(database, query),
+        listNearbySegments: ({ userId, query }) => listNearbySegments(database, userId, query),
         createSegment: ({ userId, body }) => createSegment(context, userId, body),
         getSegment: ({ userId, params }) => getSegment(database, userId, params.id),
-        listSegmentBoard: ({ params, query }) => listSegmentBoard(database, params.id, query.cursor),
+        listSegmentBoard: ({ userId, params, query }) => listSegmentBoard(database, userId, params.id, query.cursor),
         async listActivitySegments({ userId, params }) {
             const activity = await getActivity(database, userId, params.id);
-            return listActivitySegments(database, activity.id);
+            return listActivitySegments(database, userId, activity.id);
         },
     };
 }

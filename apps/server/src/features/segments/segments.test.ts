@@ -90,6 +90,14 @@ test("concurrent uploads tell the former holder once, and the board pages on", a
     });
 });
 
+test("a block hides where an athlete runs from the blocked one", async ({ ana, ben }) => {
+    const { id } = await createSegment(ana);
+    await ana.call("blockAthlete", { params: { id: ben.id } });
+    expect(await listBoard(ben, id)).toEqual([]);
+    expect(await ben.call("listNearbySegments", { query: TOWN_CENTER })).toMatchObject([{ holder: null }]);
+    expect(await listBoard(ana, id)).toEqual(["1 Ana 200"]);
+});
+
 test("a segment outlives its source activity", async ({ ana }) => {
     const { id, activityId } = await createSegment(ana);
     await ana.call("deleteActivity", { params: { id: activityId } });

@@ -7,7 +7,7 @@ import {
     MIN_SEGMENT_LENGTH_M,
     segmentFieldsSchema,
 } from "@lapwing/core";
-import { useMemo, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDebounce } from "use-debounce";
 import { AppButton } from "../../../components/AppButton";
@@ -22,6 +22,7 @@ import { useForm } from "../../../hooks/useForm";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { joinQuantity } from "../../../i18n/formatter";
 import { useOutboxEntry } from "../../../store/outbox.store";
+import { DiscardGuard } from "../../community/components/DiscardGuard";
 import { StretchMap } from "./StretchMap";
 import { StretchSlider } from "./StretchSlider";
 
@@ -41,7 +42,13 @@ export function SegmentForm({ activity: { id: activityId, spans, stats } }: Prop
     const [validatedSamples] = useDebounce(stretchSamples, VALIDATION_DELAY_MS);
     const problem = useMemo(() => findStretchProblem(validatedSamples), [validatedSamples]);
 
-    const createSegment = useCreateSegment(({ id }) => navigation.replace("Segment", { segmentId: id }));
+    const createSegment = useCreateSegment();
+    const segmentId = createSegment.data?.id;
+    // Navigating from an effect lets `DiscardGuard` release the screen first.
+    useEffect(() => {
+        if (segmentId) navigation.replace("Segment", { segmentId });
+    }, [segmentId, navigation]);
+
     const form = useForm({
         schema: segmentFieldsSchema,
         initialValues: { name: "" },
@@ -97,6 +104,7 @@ export function SegmentForm({ activity: { id: activityId, spans, stats } }: Prop
                     }
                 />
             </Column>
+            <DiscardGuard hasDraft={!segmentId && form.values.name.trim() !== ""} />
         </ScreenContainer>
     );
 }
