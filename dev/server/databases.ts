@@ -42,6 +42,16 @@ async function ensureTemplateDatabase(client: pg.Client): Promise<string> {
     return name;
 }
 
+/** `WITH (FORCE)` would fail whenever autovacuum is connected, which only a superuser may terminate. */
+async function dropDatabase(client: pg.Client, name: string): Promise<void> {
+    await client.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+    await client.query(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user",
+        [name],
+    );
+    await client.query(`DROP DATABASE ${name}`);
+}
+
 /** The database is migrated unless `isEmpty`. */
 export async function createTemporaryDatabase({ isEmpty = false } = {}): Promise<{
     url: string;
@@ -54,6 +64,6 @@ export async function createTemporaryDatabase({ isEmpty = false } = {}): Promise
     });
     return {
         url: getDatabaseUrl(name),
-        drop: () => runOnDevDatabase((client) => client.query(`DROP DATABASE ${name} WITH (FORCE)`)),
+        drop: () => runOnDevDatabase((client) => dropDatabase(client, name)),
     };
 }

@@ -1,6 +1,7 @@
 import { Server } from "node:http";
 import cors from "cors";
 import express from "express";
+import { sql } from "kysely";
 import { z } from "zod";
 import { closeHttpServer, listenOnPort } from "./listen";
 import { createOpponentRouter } from "./opponent/opponentRouter";
@@ -11,6 +12,16 @@ type Options = {
     /** An exported dev page to serve at `/`. */
     pageDirectory?: string;
 };
+
+async function listPlayableRoutes({ database }: DevBackend, userId: string): Promise<unknown[]> {
+    const { rows } = await sql`
+        (SELECT 'Challenge: ' || title AS title, route_polyline AS polyline FROM challenges
+            WHERE user_id::text = ${userId} ORDER BY expires_at DESC, sort_index LIMIT 5)
+        UNION ALL (SELECT 'Segment: ' || name, polyline FROM segments ORDER BY name LIMIT 20)
+        UNION ALL (SELECT 'Event: ' || title, route_polyline FROM events ORDER BY starts_at DESC LIMIT 20)
+    `.execute(database);
+    return rows;
+}
 
 /** Serves what the dev panel needs from the backend. It exposes sign-in codes, so it listens only on loopback. */
 export async function startControlServer(
@@ -33,7 +44,9 @@ export async function startControlServer(
         if (offsetMs > clock.offsetMs) clock.setOffset(offsetMs);
         response.json(clock.offsetMs);
     });
-    control.get("/routes", (_request, response) => response.json([])); // TODO: implement.
+    control.get("/routes", async (request, response) =>
+        response.json(await listPlayableRoutes(backend, String(request.query.userId))),
+    );
     control.use("/stripe", stripe.controlRouter);
     control.use("/opponent", createOpponentRouter(backend));
 
