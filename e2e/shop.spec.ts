@@ -196,8 +196,9 @@ test("the cart and address survive a restart, and changes are explained before p
     await phone.tapButton("Pay by card");
     await expect(phone.getText("Squall Rain Jacket (M) now costs €129.00. It was €119.00.")).toBeVisible();
     await phone.checkScreen("shop-price-changed");
-    await phone.tapButton("Accept changes");
     await expect(phone.getText("€133.00")).toHaveCount(2);
+    await phone.tapButton("Accept changes");
+    await expect(phone.getButton("Pay by card")).toBeEnabled();
     expect(await listStatuses(backend)).toEqual([]);
 
     await phone.launchApp();

@@ -99,7 +99,7 @@ export function createStripeProcessor(
 
     function getPayment(paymentRef: string): Promise<Payment> {
         return api.paymentIntents.retrieve(paymentRef).then(convertIntent, (error: unknown) => {
-            // After a change from test keys to live keys, an open order must not block its buyer for ever.
+            // After a change from test keys to live keys, an open order must not block its buyer forever.
             if (hasErrorCode(error, "resource_missing")) return { paymentRef, state: "canceled" };
             throw error;
         });

@@ -57,8 +57,8 @@ export function countCartUnits(lines: CartItem[]): number {
     return lines.reduce((unitCount, line) => unitCount + line.quantity, 0);
 }
 
-export function computeSubtotalMinor(lines: OrderLine[]): number {
-    return lines.reduce((subtotalMinor, line) => subtotalMinor + line.unitPriceMinor * line.quantity, 0);
+export function computeTotalMinor(lines: OrderLine[], shippingMinor: number): number {
+    return lines.reduce((totalMinor, line) => totalMinor + line.unitPriceMinor * line.quantity, shippingMinor);
 }
 
 /** Lists the lines that cannot be bought at the price and in the quantity that the athlete last saw. */
@@ -71,5 +71,12 @@ export function findCartChanges(lines: CartLine[], quote: CartQuote): CartChange
         const hasNewPrice =
             current.unitPriceMinor !== previous.unitPriceMinor || current.currency !== previous.currency;
         return hasNewPrice || current.quantity < previous.quantity ? [{ previous, current, hasNewPrice }] : [];
+    });
+}
+
+export function applyCartChanges(lines: CartLine[], changes: CartChange[]): CartLine[] {
+    return lines.flatMap((line) => {
+        const change = changes.find(({ previous }) => previous.variantId === line.variantId);
+        return change ? (change.current ?? []) : line;
     });
 }

@@ -2,6 +2,12 @@ import * as Stripe from "@stripe/stripe-react-native";
 import { Linking } from "react-native";
 import { paymentAdapters } from "./payment";
 
+// Stripe's own mock lacks these two enums.
+jest.mock("@stripe/stripe-react-native", () => ({
+    ...require("@stripe/stripe-react-native/jest/mock"),
+    LinkDisplay: { NEVER: "never" },
+    PaymentSheetError: { Failed: "Failed" },
+}));
 const library = jest.mocked(Stripe);
 const presentSheet = () => paymentAdapters.cardSheet.presentSheet({ publishableKey: "pk_1", clientSecret: "secret_1" });
 const removeListener = jest.fn();

@@ -1,4 +1,11 @@
-import { MAX_LINE_QUANTITY, type CartChange, type CartLine, type Product, type ProductVariant } from "@lapwing/core";
+import {
+    applyCartChanges,
+    MAX_LINE_QUANTITY,
+    type CartChange,
+    type CartLine,
+    type Product,
+    type ProductVariant,
+} from "@lapwing/core";
 import type { ShopStore } from "./shopStore";
 
 /** A line whose quantity falls to 0 is removed. */
@@ -33,12 +40,7 @@ export class Cart {
     }
 
     acceptChanges(changes: CartChange[]): Promise<void> {
-        return this.changeLines((lines) =>
-            lines.flatMap((line) => {
-                const change = changes.find(({ previous }) => previous.variantId === line.variantId);
-                return change ? (change.current ?? []) : line;
-            }),
-        );
+        return this.changeLines((lines) => applyCartChanges(lines, changes));
     }
 
     private changeLines(applyChange: (lines: CartLine[]) => CartLine[]): Promise<void> {

@@ -1,5 +1,5 @@
 import {
-    computeSubtotalMinor,
+    computeTotalMinor,
     getCountryName,
     type CartItem,
     type CartQuote,
@@ -68,5 +68,5 @@ export async function quoteCart(database: Database, request: QuoteRequest): Prom
     const lines = items.flatMap(({ variantId, quantity }) =>
         variants.filter((variant) => variant.variantId === variantId).map((variant) => ({ ...variant, quantity })),
     );
-    return { currency, lines, shippingMinor, totalMinor: computeSubtotalMinor(lines) + shippingMinor };
+    return { currency, lines, shippingMinor, totalMinor: computeTotalMinor(lines, shippingMinor) };
 }

@@ -8,7 +8,9 @@ import { RADIUS } from "../../../theme/tokens";
 
 const STEPS = ["cart", "address", "payment"] as const;
 
-type Props = { currentStep: (typeof STEPS)[number] };
+export type CheckoutStep = (typeof STEPS)[number];
+
+type Props = { currentStep: CheckoutStep };
 
 export function CheckoutSteps({ currentStep }: Props): ReactNode {
     const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Column, Row } from "../../../components/Stack";
 import { Touchable } from "../../../components/Touchable";
+import { useLayoutWidth } from "../../../hooks/useLayoutWidth";
 import { useColors } from "../../../theme/paperTheme";
 import { CONTROL_HEIGHT, RADIUS } from "../../../theme/tokens";
 import { ProductImage } from "./ProductImage";
@@ -14,11 +15,11 @@ export function ProductGallery({ product: { name, imageKeys } }: Props): ReactNo
     const { t } = useTranslation();
     const colors = useColors();
     const pager = useRef<ComponentRef<typeof ScrollView>>(null);
-    const [width, setWidth] = useState(0);
+    const { width, onLayout } = useLayoutWidth();
     const [visibleIndex, setVisibleIndex] = useState(0);
     return (
         <Column gap="small">
-            <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+            <View style={styles.frame} onLayout={onLayout}>
                 <ScrollView
                     ref={pager}
                     tabIndex={0}

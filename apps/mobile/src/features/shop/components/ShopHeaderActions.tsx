@@ -17,7 +17,7 @@ export function ShopHeaderActions(): ReactNode {
     return (
         <>
             <IconAction
-                icon="receipt-text-outline"
+                icon="package-variant-closed"
                 label={t("orders.title")}
                 onPress={() => navigation.navigate("Orders")}
             />

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useAddressForm } from "../../../hooks/shop/useAddressForm";
 import { useCart } from "../../../hooks/shop/useCart";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
-import { CheckoutScreen } from "../components/CheckoutScreen";
+import { CheckoutLayout } from "../components/CheckoutLayout";
 import { AddressFieldsSection } from "../sections/AddressFieldsSection";
 
 export function AddressScreen(): ReactNode {
@@ -19,13 +19,13 @@ export function AddressScreen(): ReactNode {
         .map((field) => t(`checkout.fields.${field.label}`))
         .join(", ");
     return (
-        <CheckoutScreen
+        <CheckoutLayout
             currentStep="address"
             cart={cart}
             failureMessage={labels ? t("checkout.checkFields", { labels }) : form.submitError}
             action={{ label: t("checkout.continueToPayment"), isLoading: form.isSubmitting, onPress: form.submit }}
         >
             <AddressFieldsSection form={form} />
-        </CheckoutScreen>
+        </CheckoutLayout>
     );
 }

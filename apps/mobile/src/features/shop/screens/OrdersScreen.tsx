@@ -18,7 +18,7 @@ export function OrdersScreen(): ReactNode {
                 getKey={(order) => order.id}
                 renderItem={(order) => <OrderCard order={order} />}
                 empty={{
-                    icon: "receipt-text-outline",
+                    icon: "package-variant-closed",
                     title: t("orders.emptyTitle"),
                     message: t("orders.emptyMessage"),
                     action: { label: t("shop.cart.browse"), onPress: () => navigation.popTo("Shop") },

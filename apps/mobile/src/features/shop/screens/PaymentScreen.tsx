@@ -8,7 +8,7 @@ import { useCart } from "../../../hooks/shop/useCart";
 import { usePayment } from "../../../hooks/shop/usePayment";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { getRefusal } from "../../../services/api/ApiError";
-import { CheckoutScreen } from "../components/CheckoutScreen";
+import { CheckoutLayout } from "../components/CheckoutLayout";
 import { DeliveryAddressSection } from "../sections/DeliveryAddressSection";
 import { ReceiptSection } from "../sections/ReceiptSection";
 
@@ -45,7 +45,7 @@ export function PaymentScreen({ route }: Props): ReactNode {
     const payQuote = (): void => quote && payment.mutate(quote, { onError: () => void cart.quote.refetch() });
     const { label, failureMessage } = describePayment();
     return (
-        <CheckoutScreen
+        <CheckoutLayout
             currentStep="payment"
             cart={cart}
             failureMessage={failureMessage}
@@ -57,6 +57,6 @@ export function PaymentScreen({ route }: Props): ReactNode {
                 action={{ label: t("checkout.change"), onPress: navigation.goBack }}
             />
             <NoticeBanner tone="primary" icon="lock-outline" message={t("checkout.security")} />
-        </CheckoutScreen>
+        </CheckoutLayout>
     );
 }

@@ -7,7 +7,7 @@ import {
 } from "@lapwing/core";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInputProps } from "react-native";
+import { Platform, type TextInputProps } from "react-native";
 import { ContentCard } from "../../../components/ContentCard";
 import { CountryPickerSheet } from "../../../components/CountryPickerSheet";
 import { ListRow } from "../../../components/ListRow";
@@ -18,10 +18,19 @@ import type { Form } from "../../../hooks/useForm";
 const INPUT_PROPS = {
     name: { autoComplete: "name", textContentType: "name" },
     line1: { autoComplete: "street-address", textContentType: "streetAddressLine1" },
-    line2: { autoComplete: "postal-address-extended", textContentType: "streetAddressLine2" },
+    line2: {
+        autoComplete: Platform.select({ android: "postal-address-extended" } as const),
+        textContentType: "streetAddressLine2",
+    },
     district: { textContentType: "sublocality" },
-    city: { autoComplete: "postal-address-locality", textContentType: "addressCity" },
-    region: { autoComplete: "postal-address-region", textContentType: "addressState" },
+    city: {
+        autoComplete: Platform.select({ android: "postal-address-locality" } as const),
+        textContentType: "addressCity",
+    },
+    region: {
+        autoComplete: Platform.select({ android: "postal-address-region" } as const),
+        textContentType: "addressState",
+    },
     postalCode: { autoComplete: "postal-code", textContentType: "postalCode", autoCapitalize: "characters" },
 } as const satisfies Record<AddressFieldName, TextInputProps>;
 
