@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { seedActivities } from "@lapwing/dev/server/demo/seedActivities";
 import { seedPosts } from "@lapwing/dev/server/demo/seedPosts";
+import { makeFriends } from "@lapwing/dev/server/makeFriends";
 import { signInAthlete, type TestAthlete } from "@lapwing/dev/server/testClient";
+import { buildDuelInvite, connectTestSocket } from "@lapwing/dev/server/testSocket";
 import { LANDSCAPE_NAMES } from "@lapwing/dev/shared/demoLandscapes";
 import { DEMO_ROUTES } from "@lapwing/dev/shared/demoTown";
 import { DEMO_ATHLETE_NAMES } from "@lapwing/dev/shared/testLogins";
@@ -45,7 +47,7 @@ test("the feed shows photo, activity and win posts, with likes and comments", as
     await phone.tapButton("Delete comment");
     await expect(phone.getText("Count me in!")).toBeHidden();
     await phone.tapButton("Back");
-    await phone.getText("Race won").evaluate((element) => element.closest("[data-testid=post]")?.scrollIntoView());
+    await phone.getText(/^Win$/).evaluate((element) => element.closest("[data-testid=post]")?.scrollIntoView());
     await expect(phone.getText("Three days in the hills")).toBeVisible();
     await phone.checkScreen("feed-win");
 });
@@ -70,6 +72,35 @@ test("an activity that is not uploaded yet is posted from its summary", async ({
     await phone.tapButton("Retry");
     await expect(phone.getButton(/Round the park.*4\.7\d km/)).toBeVisible();
     expect(await readFeed(ana)).toMatchObject([{ kind: "activity", activity: { type: "ride" } }]);
+});
+
+test("a won duel is posted with its activity", async ({ phone, backend }) => {
+    const [ana, ben] = [await phone.signIn(), await signInAthlete(backend, "Ben")];
+    await makeFriends(ana, ben);
+    const benSocket = await connectTestSocket(backend.apiUrl, ben);
+    const invite = buildDuelInvite(ana.id);
+    await benSocket.call("duel:invite", invite);
+    await phone.tapButton("View invite");
+    await phone.tapButton("Accept");
+    await expect(phone.getButton("Give up")).toBeVisible();
+    await phone.moveNorth(200, 5, 30);
+    await benSocket.call("duel:forfeit", invite);
+    await phone.tapButton("Finish");
+    await phone.tapButton("Save activity");
+    await expect(phone.getButton("View activity")).toBeVisible();
+    await phone.tapButton("Post your win");
+    await phone.checkScreen("composer-win");
+    await phone.tapButton("Post");
+    await expect(phone.getText("Won a 1 km duel")).toBeVisible();
+    expect(await readFeed(ben)).toMatchObject([{ kind: "win", activity: { type: "run", polylines: [] } }]);
+
+    await phone.tapButton("0 comments");
+    await expect(phone.getText("No comments yet")).toBeVisible();
+    await phone.checkScreen("post-win");
+    await phone.fillField("Add a comment", "Rematch?");
+    await phone.tapButton("Back");
+    await phone.tapButton("Discard");
+    await expect(phone.getButton("0 comments")).toBeVisible();
 });
 
 test("a failed upload and a lost response keep the draft, and Retry posts once", async ({ phone, page, backend }) => {

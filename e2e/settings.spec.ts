@@ -82,7 +82,7 @@ test("appearance and auto-pause persist, and the battery advice and credits are 
     await phone.checkScreen("credits");
 });
 
-test("deleting the account ends a recording, clears the phone and removes the user", async ({
+test("deleting the account ends a recording and a live share, and clears the phone", async ({
     phone,
     page,
     backend,
@@ -95,6 +95,7 @@ test("deleting the account ends a recording, clears the phone and removes the us
             return [...keys, ...(await Promise.all(keys.map((key) => storage.getItem(key))))].join();
         });
     await phone.startRecording();
+    await page.evaluate(() => window.lapwingDev.services.safety.liveShare.startShare());
     await phone.moveNorth(200);
     await phone.tapButton("Back");
     await openSettings(phone);
@@ -112,8 +113,10 @@ test("deleting the account ends a recording, clears the phone and removes the us
     await phone.tapButton("Delete for good");
     await expect(phone.getText("Your account is deleted")).toBeVisible();
     await expect(phone.getText("Sign in or join")).toBeVisible();
-    expect(await readStorage()).not.toContain(ana.id);
-    expect(await page.evaluate(() => window.lapwingDev.phone.store.getState().isLocationTaskRunning)).toBe(false);
+    expect(await readStorage()).not.toMatch(new RegExp(`${ana.id}|"lat"`));
+    await expect
+        .poll(() => page.evaluate(() => window.lapwingDev.phone.store.getState().isLocationTaskRunning))
+        .toBe(false);
     expect((await ana.send("getProfile", {})).status).toBe(401);
     await backend.runPeriodicTasks();
     expect(await backend.database.selectFrom("users").select("id").execute()).toEqual([]);

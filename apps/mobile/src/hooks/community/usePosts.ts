@@ -7,9 +7,12 @@ import { usePagedQuery, type PagedQuery } from "../api/usePagedQuery";
 import { showErrorToast } from "../feedback";
 import { useAction, type Action } from "../useAction";
 
+const FEED_KEY = queryKeys.route("listPosts");
+const POST_KEY = queryKeys.route("getPost");
+
 export function useFeed(): PagedQuery<Post> {
     const { api } = useServices();
-    return usePagedQuery(queryKeys.route("listPosts"), (cursor) => api.call("listPosts", { query: { cursor } }));
+    return usePagedQuery(FEED_KEY, (cursor) => api.call("listPosts", { query: { cursor } }));
 }
 
 export function useComments(postId: string): PagedQuery<PostComment> {
@@ -35,9 +38,9 @@ export function useToggleLike(): Action<Post, unknown> {
 
     const writeCachedPost = (post: Post): void => {
         const replacePost = (cachedPost: Post): Post => (cachedPost.id === post.id ? post : cachedPost);
-        queryClient.setQueriesData<Post>({ queryKey: queryKeys.route("getPost") }, (data) => data && replacePost(data));
+        queryClient.setQueriesData<Post>({ queryKey: POST_KEY }, (data) => data && replacePost(data));
         queryClient.setQueriesData<InfiniteData<Page<Post>>>(
-            { queryKey: queryKeys.route("listPosts") },
+            { queryKey: FEED_KEY },
             (feed) =>
                 feed && { ...feed, pages: feed.pages.map((page) => ({ ...page, items: page.items.map(replacePost) })) },
         );
@@ -46,8 +49,11 @@ export function useToggleLike(): Action<Post, unknown> {
         // Requests of one scope run in order, so the last of several quick taps decides.
         scope: { id: "setPostLike" },
         mutationFn: ({ id, isLiked }: Post) => api.call("setPostLike", { params: { id }, body: { isLiked: !isLiked } }),
-        onMutate: (post) =>
-            writeCachedPost({ ...post, isLiked: !post.isLiked, likeCount: post.likeCount + (post.isLiked ? -1 : 1) }),
+        async onMutate(post) {
+            // A response that is already on its way would overwrite the change.
+            await Promise.all([POST_KEY, FEED_KEY].map((queryKey) => queryClient.cancelQueries({ queryKey })));
+            writeCachedPost({ ...post, isLiked: !post.isLiked, likeCount: post.likeCount + (post.isLiked ? -1 : 1) });
+        },
         onError(error, post) {
             writeCachedPost(post);
             showErrorToast(error);
