@@ -73,7 +73,9 @@ test("a request whose response was lost is repeated under its id after a restart
     expectOnePurchase,
 }) => {
     const quote = await app.quoteCart();
-    backend.context.httpServer.prependOnceListener("request", (_request, response) => {
+    backend.context.httpServer.prependListener("request", function dropResponse(request, response) {
+        if (request.url !== "/orders") return;
+        this.off("request", dropResponse);
         response.end = () => response.destroy();
     });
     await expect(app.checkout.payQuote(quote, TEST_ADDRESS)).rejects.toThrow(

@@ -13,8 +13,7 @@ const shopStateSchema = z.object({
     placedOrderId: idSchema.nullable(),
 });
 
-export type ShopState = z.infer<typeof shopStateSchema>;
-export type ShopStore = PersistedStore<ShopState>;
+export type ShopStore = PersistedStore<z.infer<typeof shopStateSchema>>;
 
 export function createShopStore(stores: StoreRegistry): ShopStore {
     return stores.createUserStore({
