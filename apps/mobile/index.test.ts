@@ -25,6 +25,7 @@ jest.mock("expo-localization", () => ({
     getCalendars: () => [{ timeZone: "UTC" }],
 }));
 jest.mock("expo-location");
+jest.mock("expo-notifications");
 jest.mock("expo-task-manager");
 jest.mock("./src/App", () => ({ App: "App" }));
 

@@ -1,5 +1,4 @@
-import { TZDate } from "@date-fns/tz";
-import type { ActivitySummary } from "@lapwing/core";
+import { getLocalTime, type ActivitySummary } from "@lapwing/core";
 import { i18n } from "../../i18n/i18n";
 
 function getDayPart(hour: number): "morning" | "afternoon" | "evening" | "night" {
@@ -14,5 +13,5 @@ export function getActivityName({
     startedAtMs,
     timeZone,
 }: Pick<ActivitySummary, "type" | "startedAtMs" | "timeZone">): string {
-    return i18n.t(`activity.name.${type}.${getDayPart(new TZDate(startedAtMs, timeZone).getHours())}`);
+    return i18n.t(`activity.name.${type}.${getDayPart(getLocalTime(startedAtMs, timeZone).hour())}`);
 }

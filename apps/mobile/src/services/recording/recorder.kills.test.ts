@@ -1,7 +1,7 @@
 import { decodePoints } from "@lapwing/core";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { FIXES, launchWithRun, OfflinePhone } from "./test/OfflinePhone";
+import { FIXES, launchWithRun, type OfflinePhone } from "./test/OfflinePhone";
 
 const EARLIER_FIX_COUNT = 30;
 
@@ -42,13 +42,14 @@ test("a kill at any write loses at most 5 s and never a saved activity", async (
     let killCount = 0;
     let closedChunkCount = 0;
     const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-        for (let killIndex = 0, isComplete = false; !isComplete; killIndex++, killCount++) {
+        for (let killIndex = 0, isComplete = false; !isComplete; killIndex++) {
             const phone = await launchWithRun(EARLIER_FIX_COUNT);
             const earlier = await phone.finishRecording();
             const deliveredTimesMs: number[] = [];
             isComplete = await phone.runUntilKill(killIndex, () => recordScenario(phone, scenario, deliveredTimesMs));
 
             if (isComplete) expect(phone.getRecording()).toBeNull();
+            else killCount++;
             if (phone.getRecording()) await phone.app.recorder.finishRecording();
             const { activities } = phone.app;
             const activityIds = (await phone.listHistory()).map(({ id }) => id).reverse();

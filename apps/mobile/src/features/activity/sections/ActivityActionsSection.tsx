@@ -18,12 +18,13 @@ export function ActivityActionsSection({ activityId }: Props): ReactNode {
                 isFlexible
                 onPress={() => navigation.navigate("Replay", { activityId })}
             />
-            <PostActivityButton activityId={activityId} />
             <AppButton
                 label={t("share.title")}
+                variant="outlined"
                 isFlexible
                 onPress={() => navigation.navigate("Share", { activityId })}
             />
+            <PostActivityButton activityId={activityId} />
         </Row>
     );
 }
