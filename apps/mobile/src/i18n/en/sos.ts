@@ -67,9 +67,9 @@ export const sos = {
         status: {
             sending: "Sending…",
             notSent: "Not sent",
-            coordinatesOpened: "Text without link: check Messages to see if it went",
-            coordinatesQueued: "Text without link handed to Messages",
-            linkOpened: "Link not confirmed: check Messages to see if it went",
+            coordinatesOpened: "Text not confirmed. Check Messages.",
+            coordinatesQueued: "Text handed to Messages. No link yet.",
+            linkOpened: "Link not confirmed. Check Messages.",
             linkQueued: "Link handed to Messages",
             linkSent: "Link sent",
         },
@@ -88,7 +88,10 @@ export const sos = {
         unknownPosition: "SOS. I may need help. My position is unknown. Please call me.",
     },
     notifications: {
-        linkReady: { title: "Your live link is ready", body: "Open SOS in Lapwing to send it to your contacts." },
+        linkReady: {
+            title: "Your live link is ready",
+            body: "Open SOS in Lapwing to send it to anyone who doesn't have it.",
+        },
         ended: { title: "Live location has ended", body: "Open SOS in Lapwing to share it for another hour." },
     },
     settings: {
@@ -97,6 +100,5 @@ export const sos = {
         automatic: "Automatic, from your location",
         override: "{{country}} ({{number}}), until you travel to another country",
         useAutomatic: "Detect automatically",
-        credit: "Borders © OpenStreetMap contributors",
     },
 };

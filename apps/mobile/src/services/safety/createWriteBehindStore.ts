@@ -19,5 +19,6 @@ export function createWriteBehindStore<State extends object>(
         if (state !== persistedStore.getState())
             runInBackground(`write store name=${definition.name}`, persistedStore.update(state));
     });
+    stores.addEraseHandler(async () => store.setState(definition.initialState, true));
     return { ...store, restoreState: () => store.setState(persistedStore.getState(), true) };
 }

@@ -167,7 +167,7 @@ export class LiveShareService {
         // Counting from the uploaded fix also sends the last fix before a loss of signal.
         const uploadedFixTimeMs = share.uploadedFixTimeMs ?? 0;
         const isDue = Math.abs(adapters.clock.now() - uploadedFixTimeMs) >= LIVE_UPDATE_INTERVAL_MS;
-        if (!fix || fix.t <= uploadedFixTimeMs || !isDue) return;
+        if (!fix || fix.t === uploadedFixTimeMs || !isDue) return;
         try {
             await api.call("addLivePosition", { params: { id: share.id }, body: this.convertToPosition(fix) });
             this.updateShare(share.id, { uploadedFixTimeMs: fix.t });

@@ -6,6 +6,7 @@ import { buildStraightPath } from "@lapwing/dev/shared/generateTrack";
 import { test } from "@lapwing/dev/test/backendTest";
 import { TestPhone } from "@lapwing/dev/test/TestPhone";
 import { expect, vi } from "vitest";
+import { AccountService } from "../account/account.service";
 import { ContactsService } from "../contacts.service";
 import { SafetyService } from "./safety.service";
 
@@ -18,11 +19,12 @@ const hasLinkEnded = async (url: string) => (await fetch(url)).status === 404;
 async function launchApp(phone: TestPhone) {
     const contacts = new ContactsService(phone.base);
     const safety = new SafetyService(phone.base, contacts);
-    await phone.start(safety);
+    const account = new AccountService(phone.base, phone.recorder);
+    await phone.start(safety, account);
     await phone.base.location.stopUnusedUpdates();
     const composeSms = vi.mocked(phone.base.adapters.smsComposer.composeSms);
     const listStatuses = () => PHONES.map((number) => safety.liveShare.getShare()?.textStatusByPhone[number]);
-    return { ...safety, phone, contacts, composeSms, listStatuses, device: phone.device.store };
+    return { ...safety, phone, contacts, account, composeSms, listStatuses, device: phone.device.store };
 }
 
 async function signIn(backend: DevBackend, state?: Partial<PhoneState>) {
@@ -186,4 +188,33 @@ test("the last fix and the override outlast a relaunch, and a move abroad clears
     device.setState({ position: TOKYO });
     await location.refreshFix();
     expect(location.store.getState().override).toBeNull();
+});
+
+test("the composer waits while the athlete is in another app, such as the dialer", async ({ backend }) => {
+    const app = await signIn(backend, { isOnline: false, isScreenLocked: true });
+    const alert = app.texts.alertContacts();
+    await waitUntil(() => app.location.getLastFix());
+    expect(app.composeSms).not.toHaveBeenCalled();
+    app.device.setState({ isScreenLocked: false });
+    await alert;
+    expect(app.composeSms).toHaveBeenCalledOnce();
+});
+
+test("a session that the server refuses still leads to a text with the coordinates", async ({ backend }) => {
+    const app = await signIn(backend);
+    await backend.database.deleteFrom("sessions").execute();
+    backend.clock.advanceTime(DAY_MS);
+    await app.texts.alertContacts();
+    expect(app.composeSms.mock.calls).toEqual([
+        [{ phones: PHONES, text: expect.stringContaining(formatCoordinates(TOWN_CENTER)) }],
+    ]);
+});
+
+test("deleting the account ends the share and the link, and erases the last fix", async ({ backend }) => {
+    const { account, liveShare, location, device, url } = await startSharing(backend);
+    await account.deleteAccount();
+    expect(await hasLinkEnded(url)).toBe(true);
+    expect(liveShare.getShare()).toBeNull();
+    expect(location.getLastFix()).toBeNull();
+    await waitUntil(() => !device.getState().isLocationTaskRunning);
 });

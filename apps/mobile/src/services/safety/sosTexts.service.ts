@@ -1,4 +1,3 @@
-import { TZDate } from "@date-fns/tz";
 import { buildLiveLinkText, buildMapsUrl, formatCoordinates, SECOND_MS, STALE_POSITION_AGE_MS } from "@lapwing/core";
 import { format } from "date-fns/format";
 import { createStore } from "zustand/vanilla";
@@ -38,16 +37,21 @@ export class SosTextsService {
     async alertContacts(): Promise<void> {
         if (this.store.getState().isSending) return;
         this.store.setState({ isSending: true });
+        const contactPhones = [...new Set(this.contacts.store.getState().contacts.map(({ phone }) => phone))];
         // Android cannot start location updates once the composer has put the app in the background.
-        const shareTasks = this.base.session.getUserId() ? [this.liveShare.startShare(), this.textThroughServer()] : [];
+        const shareTasks = this.base.session.getUserId()
+            ? [this.liveShare.startShare(), this.textThroughServer(contactPhones)]
+            : [];
         const shareId = this.liveShare.getShare()?.id;
         await waitForTasks([...shareTasks, this.waitForFreshFix()], SERVER_TIMEOUT_MS);
+        // The athlete may have started an emergency call meanwhile, which the composer must not cover.
+        await this.waitForForeground();
         this.store.setState({ isSending: false });
 
-        const isStoppedByAthlete = this.liveShare.getShare()?.id !== shareId && this.base.session.getUserId();
-        const phones = this.listPhonesWithoutLink();
-        const hasContacts = this.contacts.store.getState().contacts.length > 0;
-        if (!isStoppedByAthlete && (phones.length > 0 || !hasContacts)) await this.composeText(phones);
+        // A share that a refused session ended still needs its text, and one that the athlete stopped does not.
+        if (this.liveShare.getShare()?.id !== shareId && this.base.session.getUserId()) return;
+        const phones = this.listPhonesWithoutLink(contactPhones);
+        if (phones.length > 0 || contactPhones.length === 0) await this.composeText(phones);
     }
 
     /** Opens the composer. With no `phones`, the athlete chooses the recipients there. */
@@ -69,19 +73,19 @@ export class SosTextsService {
             coordinates: formatCoordinates(fix),
             accuracy: fix.accuracyM ? i18n.t("sos.message.accuracy", { accuracyM: Math.ceil(fix.accuracyM) }) : "",
             // The contact may be in another time zone, and the message may arrive late.
-            time: format(new TZDate(fix.t, this.base.adapters.locale.getTimeZone()), "d MMM HH:mm O"),
+            time: format(fix.t, "d MMM HH:mm O"),
             url: buildMapsUrl(fix),
         });
     }
 
-    private async textThroughServer(): Promise<void> {
+    private async textThroughServer(contactPhones: string[]): Promise<void> {
         if (!this.base.connection.store.getState().isOnline) return;
         await Promise.allSettled([
             !this.liveShare.getShare()?.url && this.liveShare.waitForUpload(),
             this.contacts.store.getState().hasUnsentChanges && this.contacts.syncContacts(),
         ]);
         const share = this.liveShare.getShare();
-        const phones = this.listPhonesWithoutLink();
+        const phones = this.listPhonesWithoutLink(contactPhones);
         if (!share?.url || phones.length === 0) return;
         const { sentPhones } = await this.base.api.call("textLiveLink", { params: { id: share.id }, body: { phones } });
         this.raiseTextStatus(share.id, sentPhones, "linkSent");
@@ -93,9 +97,20 @@ export class SosTextsService {
         await waitForTasks([this.sosLocation.refreshFix()], FRESH_FIX_TIMEOUT_MS);
     }
 
-    private listPhonesWithoutLink(): string[] {
-        const phones = new Set(this.contacts.store.getState().contacts.map(({ phone }) => phone));
-        return [...phones].filter((phone) => !hasReachedStatus(this.liveShare.getShare(), phone, "linkQueued"));
+    private async waitForForeground(): Promise<void> {
+        const { lifecycle } = this.base.adapters;
+        if (lifecycle.isForeground()) return;
+        await new Promise<void>((resolve) => {
+            const unsubscribe = lifecycle.subscribe((isForeground) => {
+                if (!isForeground) return;
+                unsubscribe();
+                resolve();
+            });
+        });
+    }
+
+    private listPhonesWithoutLink(phones: string[]): string[] {
+        return phones.filter((phone) => !hasReachedStatus(this.liveShare.getShare(), phone, "linkQueued"));
     }
 
     private raiseTextStatus(shareId: string, phones: string[], status: TextStatus): void {

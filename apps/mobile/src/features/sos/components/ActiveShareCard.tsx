@@ -40,7 +40,7 @@ export function ActiveShareCard({ share, isSending, onText }: Props): ReactNode 
         >
             {isStale && <NoticeBanner message={t("sos.share.stale")} />}
             {shouldOfferLink && <AppButton label={t("sos.share.sendLink")} icon="send" onPress={() => onText("all")} />}
-            <Column gap="tiny">
+            <Column gap="small">
                 {contacts.map(({ id, name, phone }) => (
                     <ContactTextRow
                         key={id}

@@ -2,7 +2,6 @@ import { getCountryName, getEmergencyNumbers } from "@lapwing/core";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppButton } from "../../../components/AppButton";
-import { AppText } from "../../../components/AppText";
 import { ContentCard } from "../../../components/ContentCard";
 import { ListRow } from "../../../components/ListRow";
 import { useAction } from "../../../hooks/useAction";
@@ -46,9 +45,6 @@ export function SafetySettingsSection(): ReactNode {
                     onPress={() => setOverride.mutate(null)}
                 />
             )}
-            <AppText variant="caption" color="secondaryText">
-                {t("sos.settings.credit")}
-            </AppText>
             {isPicking && (
                 <EmergencyCountryPicker
                     title={t("sos.settings.country")}

@@ -32,14 +32,14 @@ function renderPositionCard(position: SosFix, units: Units): string {
         position.accuracyM === null ? "Accuracy unknown" : `Accurate to ${formatLength(position.accuracyM, units)}`;
     return `<section class="card">
 <div>
-<h2>Latest position</h2>
+<h2>Latitude, longitude</h2>
 <p class="coordinates">${formatCoordinates(position)}</p>
-<p class="caption">Latitude, longitude · ${accuracy}</p>
+<p class="caption">${accuracy}</p>
 </div>
 <div class="buttons">
 ${renderLink("Google Maps", buildMapsUrl(position))}
 ${renderLink("Apple Maps", `https://maps.apple.com/?ll=${query}&q=SOS`)}
-${renderLink("Other app", `geo:${query}?q=${query}`, "outlined")}
+${renderLink("Another maps app", `geo:${query}?q=${query}`, "outlined")}
 </div>
 </section>`;
 }

@@ -37,14 +37,14 @@ footer, main > .caption { text-align: center; }
 #refresh-failure:not([hidden]) + main .current { display: none; }
 .warning { padding: 12px 16px; border-radius: 12px; background: var(--live); color: var(--on-accent); }
 .warning b { display: block; font-size: 1.25rem; }
-.coordinates { font-size: 1.375rem; font-weight: 800; font-variant-numeric: tabular-nums; user-select: all; }
-.buttons { display: flex; flex-wrap: wrap; gap: 8px; }
+.coordinates { font-size: 1.25rem; font-weight: 800; font-variant-numeric: tabular-nums; user-select: all; }
+.buttons { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }
 .button {
-    display: grid; place-items: center; flex: 1 1 auto; min-height: 48px; padding: 4px 8px; border-radius: 12px;
+    display: grid; place-items: center; min-height: 48px; padding: 4px 8px; border-radius: 12px;
     background: var(--primary); color: var(--on-accent); font-weight: 700; text-align: center; text-decoration: none;
 }
 .button:active { opacity: 0.6; }
-.button.outlined { border: 1px solid var(--border); background: none; color: var(--primary); }
+.button.outlined { grid-column: span 2; border: 1px solid var(--border); background: none; color: var(--primary); }
 .button.call { min-height: 56px; background: var(--danger); font-size: 1.25rem; }
 .map { display: block; width: 100%; }
 .map path { fill: none; stroke-linecap: round; stroke-linejoin: round; }
