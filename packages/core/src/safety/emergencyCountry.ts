@@ -18,7 +18,7 @@ export const countryOverrideSchema = z.object({
 });
 export type CountryOverride = z.infer<typeof countryOverrideSchema>;
 
-export type AlternativeCountry = { countryCode: string; reason: "lastFix" | "border" };
+type AlternativeCountry = { countryCode: string; reason: "lastFix" | "border" };
 
 export type EmergencyCountry = {
     countryCode: string | null;

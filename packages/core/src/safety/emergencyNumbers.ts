@@ -1,7 +1,7 @@
 import table from "./emergencyNumberTable.json" with { type: "json" };
 
 export const EMERGENCY_SERVICES = ["general", "ambulance", "police", "fire", "mountainRescue"] as const;
-export type EmergencyService = (typeof EMERGENCY_SERVICES)[number];
+type EmergencyService = (typeof EMERGENCY_SERVICES)[number];
 
 /** Numbers are strings, because some start with 0. */
 type ServiceNumbers = Partial<Record<EmergencyService, string>>;

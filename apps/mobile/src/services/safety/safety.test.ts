@@ -87,6 +87,7 @@ test("offline it texts the coordinates and their time, and the link follows on r
     await waitUntil(() => app.liveShare.getShare()?.url);
     expect(app.device.getState().notifications).toMatchObject([{ title: "Your live link is ready" }]);
     expect(backend.smsSender.messages).toEqual([]);
+    app.device.setState({ isScreenLocked: false });
     await app.texts.alertContacts();
     expect(app.listStatuses()).toEqual(["linkSent", "linkSent"]);
 });
