@@ -9,7 +9,12 @@ const MAX_PACKET_BYTES = 4000;
 const PING_TIMEOUT_MS = 10 * SECOND_MS;
 /** Asks the other processes whether a user is connected to them. */
 const PRESENCE_EVENT = "presence";
+/** Hands the other processes a list of deliveries. */
+const RELAY_EVENT = "relay";
+/** This many progress events fit into one NOTIFY payload. */
+const MAX_RELAYED_DELIVERY_COUNT = 40;
 
+type Delivery = { userId: string; name: string; payload: unknown };
 type SocketData = { userId: string; sessionId: string; lastPacketUptimeMs: number };
 
 export type Realtime = {
@@ -36,6 +41,16 @@ export function createRealtime({ databaseUrl, logger }: { databaseUrl: string; l
     });
     const closeClusterAdapter = attachClusterAdapter(io, databaseUrl, logger);
     const connections = new Set<Duplex>();
+    const unrelayedDeliveries: Delivery[] = [];
+
+    function deliverLocally({ userId, name, payload }: Delivery): void {
+        io.local.to(userId).emit(name, payload);
+    }
+
+    function relayDeliveries(): void {
+        while (unrelayedDeliveries.length > 0)
+            io.serverSideEmit(RELAY_EVENT, unrelayedDeliveries.splice(0, MAX_RELAYED_DELIVERY_COUNT));
+    }
 
     function getLocalIdleTimeMs(userId: string): number {
         const socketIds = [...(io.sockets.adapter.rooms.get(userId) ?? [])];
@@ -48,6 +63,7 @@ export function createRealtime({ databaseUrl, logger }: { databaseUrl: string; l
         void socket.join(socket.data.userId);
         socket.conn.on("packet", () => (socket.data.lastPacketUptimeMs = performance.now()));
     });
+    io.on(RELAY_EVENT, (deliveries: Delivery[]) => deliveries.forEach(deliverLocally));
     io.on(PRESENCE_EVENT, (userId: string, respond: (isOnline: boolean) => void) =>
         respond(isConnectedLocally(userId)),
     );
@@ -62,7 +78,12 @@ export function createRealtime({ databaseUrl, logger }: { databaseUrl: string; l
                 connection.on("close", () => connections.delete(connection));
             });
         },
-        emitToUser: (userId, name, payload) => void io.to(userId).emit<string>(name, payload),
+        emitToUser(userId, name, payload) {
+            // A plain broadcast costs one query per event, and delays even local sockets until that has returned.
+            const delivery = { userId, name, payload };
+            deliverLocally(delivery);
+            if (unrelayedDeliveries.push(delivery) === 1) setImmediate(relayDeliveries);
+        },
         disconnectUser: (userId) => io.in(userId).disconnectSockets(true),
         isUserOnline: async (userId) =>
             isConnectedLocally(userId) ||

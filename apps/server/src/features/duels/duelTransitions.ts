@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../database/connection";
 import { DUEL_ROLES, OPPOSITE_ROLES, reduceDuel, type DuelAction, type DuelState } from "./duelReducer";
@@ -27,6 +28,9 @@ export async function transitionDuels(
         }));
         const changedDuels = results.flatMap(({ previous, next }) => (next === previous ? [] : next));
         await updateDuels(transaction, changedDuels);
+        // Phones repeat their progress every second, so only a change of status has to wait for the disk.
+        if (results.every(({ previous, next }) => next.status === previous.status))
+            await sql`SET LOCAL synchronous_commit = off`.execute(transaction);
         return results;
     });
     await Promise.all(transitions.map((transition) => announceTransition(context, transition)));

@@ -26,7 +26,7 @@ export function GhostScreen({ route }: Props): ReactNode {
     const formatter = useFormatter();
 
     async function startRace(ghost: ActivityDetail): Promise<void> {
-        await racing.startGhostRace(ghost, ghost.spans.flat());
+        await racing.startGhostRace(ghost, ghost.samples);
         navigation.replace("GhostRace");
     }
 

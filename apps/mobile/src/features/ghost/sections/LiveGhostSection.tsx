@@ -1,5 +1,5 @@
 import { getGhostGap, getGhostRaceSeconds, locateGhost, type RaceProgress } from "@lapwing/core";
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ActivityDetail } from "../../../hooks/activities/useActivities";
 import { useNow } from "../../../hooks/useNow";
@@ -16,14 +16,13 @@ type Props = { race: Race; progress: RaceProgress; recording: RecordingSnapshot;
 export function LiveGhostSection({ race, progress, recording, ghost }: Props): ReactNode {
     const { t } = useTranslation();
     const colors = useColors();
-    const ghostSamples = useMemo(() => ghost.spans.flat(), [ghost]);
     const getRaceSeconds = (timeMs: number): number =>
         getGhostRaceSeconds(race.startTimeMs, recording.header.pauses, timeMs);
 
     const raceSeconds = getRaceSeconds(useNow());
-    const position = locateGhost(ghostSamples, raceSeconds);
+    const position = locateGhost(ghost.samples, raceSeconds);
     // Compared at the time of the athlete's last fix. At the current time, the gap would swing between fixes.
-    const gap = getGhostGap(ghostSamples, progress.distanceM, getRaceSeconds(progress.timeMs));
+    const gap = getGhostGap(ghost.samples, progress.distanceM, getRaceSeconds(progress.timeMs));
     return (
         <LiveRaceContainer
             footer={<LiveControlsSection recording={recording} />}
