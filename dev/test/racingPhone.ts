@@ -1,3 +1,4 @@
+import type { ActivityType } from "@lapwing/core";
 import { RacingService } from "@lapwing/mobile/src/services/racing/racing.service";
 import { vi } from "vitest";
 import type { PhoneState } from "../shared/FakePhone";
@@ -11,6 +12,8 @@ async function startRacing(phone: TestPhone) {
         phone,
         racing,
         getNotificationTitles: () => phone.device.store.getState().notifications.map(({ title }) => title),
+        listPersonalBests: (type: ActivityType) =>
+            racing.sprints.listPersonalBests(type, phone.activities.getRepository()),
         moveNorth: (distanceM: number, speedMps: number) =>
             phone.playPath(buildStraightPath(distanceM, phone.device.store.getState().position!), speedMps),
         relaunch: () => startRacing(phone.relaunch()),

@@ -4,9 +4,9 @@ import { useServices } from "../../providers/servicesContext";
 import { queryKeys } from "../../query/queryKeys";
 
 export function usePersonalBests(type: ActivityType): UseQueryResult<SprintResult[]> {
-    const { racing } = useServices();
+    const { racing, activities } = useServices();
     return useQuery({
         queryKey: queryKeys.activities("sprintBests", type),
-        queryFn: () => racing.sprints.listPersonalBests(type),
+        queryFn: () => racing.sprints.listPersonalBests(type, activities.getRepository()),
     });
 }

@@ -9,7 +9,7 @@ import {
 } from "@lapwing/core";
 import { Mutex } from "async-mutex";
 import { z } from "zod";
-import { ActivityRepository } from "../activities/ActivityRepository";
+import type { ActivityRepository } from "../activities/ActivityRepository";
 import type { BaseServices } from "../createBaseServices";
 import type { RecorderService } from "../recording/recorder.service";
 import { runInBackground } from "../runInBackground";
@@ -46,15 +46,14 @@ export class SprintService {
         return this.tracker.startRace({ kind: "sprint", sourceId: null, type, distanceM, startTimeMs });
     }
 
-    /** Returns, for each distance that has one, the fastest result whose activity still exists. */
-    async listPersonalBests(type: ActivityType): Promise<SprintResult[]> {
-        const repository = new ActivityRepository(this.base.adapters.storage, this.base.session.requireUserId());
+    /** Returns, for each distance that has one, the fastest result whose activity is still in `repository`. */
+    async listPersonalBests(type: ActivityType, repository: ActivityRepository): Promise<SprintResult[]> {
         const personalBests: SprintResult[] = [];
         for (const distanceM of SPRINT_DISTANCES_M) {
             for (const result of this.store.getState().results) {
                 if (
                     isInSprintCategory(result, { type, distanceM }) &&
-                    (await repository.readActivity(result.activityId))
+                    (await repository.readTrack(result.activityId))
                 ) {
                     personalBests.push(result);
                     break;

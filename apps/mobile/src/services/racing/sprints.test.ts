@@ -6,7 +6,7 @@ import { expect } from "vitest";
 test("sprints are timed and saved offline with the screen locked, and a deleted one is no personal best", async ({
     backend,
 }) => {
-    const { phone, racing, moveNorth } = await startRacingPhone(backend, { isOnline: false });
+    const { phone, racing, moveNorth, listPersonalBests } = await startRacingPhone(backend, { isOnline: false });
     const activityIds: string[] = [];
     for (const speedMps of [6, 7, 5]) {
         phone.device.store.setState({ isScreenLocked: false });
@@ -16,13 +16,13 @@ test("sprints are timed and saved offline with the screen locked, and a deleted 
         await moveNorth(200, speedMps);
         await expect.poll(() => phone.recorder.store.getState().recording).toBeNull();
     }
-    expect(await racing.sprints.listPersonalBests("run")).toMatchObject([
+    expect(await listPersonalBests("run")).toMatchObject([
         { activityId: activityIds[1], durationMs: expect.closeTo(100_000 / 7, -2) },
     ]);
-    expect(await racing.sprints.listPersonalBests("ride")).toEqual([]);
+    expect(await listPersonalBests("ride")).toEqual([]);
 
     await phone.activities.deleteActivity(activityIds[1]!);
-    expect(await racing.sprints.listPersonalBests("run")).toMatchObject([{ activityId: activityIds[0] }]);
+    expect(await listPersonalBests("run")).toMatchObject([{ activityId: activityIds[0] }]);
 });
 
 test("the countdown vibrates on its last seconds, and stops with the recording", async ({ backend }) => {
@@ -39,13 +39,11 @@ test("the countdown vibrates on its last seconds, and stops with the recording",
 });
 
 test("a sprint that finishes on a full storage is saved once there is space", async ({ backend }) => {
-    const { phone, racing, moveNorth } = await startRacingPhone(backend, { isOnline: false });
+    const { phone, racing, moveNorth, listPersonalBests } = await startRacingPhone(backend, { isOnline: false });
     await racing.sprints.startSprint("run", 100);
     phone.device.store.setState({ isStorageFull: true });
     await moveNorth(200, 5);
     phone.device.store.setState({ isStorageFull: false });
     await moveNorth(20, 2);
-    await expect
-        .poll(() => racing.sprints.listPersonalBests("run"))
-        .toMatchObject([{ durationMs: expect.closeTo(20_000, -2) }]);
+    await expect.poll(() => listPersonalBests("run")).toMatchObject([{ durationMs: expect.closeTo(20_000, -2) }]);
 });

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import Toast from "react-native-toast-message";
 import { ConfirmDialog } from "../../../components/ConfirmDialog";
-import { showToast } from "../../../hooks/feedback";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useServices } from "../../../providers/servicesContext";
 import { describeDuelInvite } from "../../../services/racing/raceText";
@@ -25,7 +25,7 @@ export function PushHost(): ReactNode {
                     navigation.navigate("Duel", { duelId: String(race.sourceId) }, { pop: true });
             }),
             racing.inbox.store.subscribe(({ notices: [notice] }, previous) => {
-                if (notice && !previous.notices.includes(notice)) showToast(notice.text);
+                if (notice && !previous.notices.includes(notice)) Toast.show({ type: "error", text1: notice.text });
             }),
         ];
         return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -6,7 +6,7 @@ import { AppText } from "../../../components/AppText";
 import { IconTile } from "../../../components/IconTile";
 import { ScreenContainer } from "../../../components/ScreenContainer";
 import { Column, Row } from "../../../components/Stack";
-import { useActivity } from "../../../hooks/activities/useActivities";
+import { useSavedActivityId } from "../../../hooks/racing/useSavedActivityId";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
 import { useRecording } from "../../../store/recording.store";
 import { SPACING } from "../../../theme/tokens";
@@ -31,7 +31,7 @@ export function RaceResult({ title, message, activityId, win, children }: Props)
     const recording = useRecording();
     const [isFinishing, setIsFinishing] = useState(false);
     const closeDialog = (): void => setIsFinishing(false);
-    const savedActivityId = useActivity(activityId ?? "").data?.id ?? null;
+    const savedActivityId = useSavedActivityId(activityId);
 
     const footer =
         recording?.header.id === activityId ? (
