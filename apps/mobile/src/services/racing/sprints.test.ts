@@ -21,7 +21,7 @@ test("sprints are timed and saved offline with the screen locked, and a deleted 
     ]);
     expect(await listPersonalBests("ride")).toEqual([]);
 
-    await phone.activities.deleteActivity(activityIds[1]!);
+    await phone.activities.deleteActivity((await phone.activities.loadActivity(activityIds[1]!))!);
     expect(await listPersonalBests("run")).toMatchObject([{ activityId: activityIds[0] }]);
 });
 
