@@ -25,7 +25,11 @@ jest.mock("expo-localization", () => ({
     getCalendars: () => [{ timeZone: "UTC" }],
 }));
 jest.mock("expo-location");
-jest.mock("expo-notifications");
+jest.mock("expo-notifications", () => ({
+    setNotificationHandler: jest.fn(),
+    getAllScheduledNotificationsAsync: async () => [],
+    getPresentedNotificationsAsync: async () => [],
+}));
 jest.mock("expo-task-manager");
 jest.mock("./src/App", () => ({ App: "App" }));
 
