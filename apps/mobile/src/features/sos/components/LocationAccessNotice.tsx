@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { useLocationPermission, useLocationPermissionRequest } from "../../../hooks/location/useLocationPermission";
 import { useOpenAppSettings } from "../../../hooks/useOpenAppSettings";
-import { findLocationBlocker } from "../../recording/components/LocationGate";
+import { findLocationBlocker } from "../../../services/recording/findLocationBlocker";
 
 type Props = { isSharing?: boolean };
 
