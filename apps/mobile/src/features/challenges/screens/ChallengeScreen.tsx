@@ -66,9 +66,11 @@ export function ChallengeScreen({ route }: Props): ReactNode {
     );
 }
 
-function ChallengeButton({ challenge: { activityId, routePolyline } }: { challenge: Challenge }): ReactNode {
+function ChallengeButton({ challenge }: { challenge: Challenge }): ReactNode {
     const { t } = useTranslation();
     const navigation = useAppNavigation();
+    const { activityId, routePolyline: guidePolyline } = challenge;
+    const activityType = challenge.isBicycleAllowed ? undefined : "run";
     return activityId ? (
         <AppButton
             label={t("challenges.viewActivity")}
@@ -79,7 +81,7 @@ function ChallengeButton({ challenge: { activityId, routePolyline } }: { challen
         <AppButton
             label={t("challenges.start")}
             icon="play"
-            onPress={() => navigation.navigate("Recording", { guidePolyline: routePolyline })}
+            onPress={() => navigation.navigate("Recording", { guidePolyline, activityType })}
         />
     );
 }

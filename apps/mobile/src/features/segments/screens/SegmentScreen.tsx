@@ -29,7 +29,9 @@ export function SegmentScreen({ route }: Props): ReactNode {
                     <AppButton
                         label={t(data.holder?.athlete.id === userId ? "segments.start.defend" : "segments.start.claim")}
                         icon="play"
-                        onPress={() => navigation.navigate("Recording", { guidePolyline: data.polyline })}
+                        onPress={() =>
+                            navigation.navigate("Recording", { guidePolyline: data.polyline, activityType: data.type })
+                        }
                     />
                 )
             }
