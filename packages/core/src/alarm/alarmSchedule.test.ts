@@ -1,8 +1,7 @@
-import { TZDate } from "@date-fns/tz";
-import { lightFormat } from "date-fns/lightFormat";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { DAY_MS, HOUR_MS } from "../time/durations";
+import { getLocalTime } from "../time/localTime";
 import { ALARM_DAYS } from "./alarm";
 import { getNextOccurrenceMs } from "./alarmSchedule";
 
@@ -30,11 +29,11 @@ test("a week holds exactly one occurrence on each chosen day, at the local time"
             fc.integer({ min: 0, max: 365 * 24 }).map((hour) => Date.UTC(2027, 0) + hour * HOUR_MS),
             (days, time, timeZone, startTimeMs) => {
                 let timeMs = startTimeMs;
-                const dates = days.map(
-                    () => new TZDate((timeMs = getNextOccurrenceMs({ time, days }, timeMs, timeZone)), timeZone),
+                const dates = days.map(() =>
+                    getLocalTime((timeMs = getNextOccurrenceMs({ time, days }, timeMs, timeZone)), timeZone),
                 );
-                expect(dates.map((date) => lightFormat(date, "HH:mm"))).toEqual(days.map(() => time));
-                expect(new Set(dates.map((date) => date.getDay()))).toEqual(new Set(days));
+                expect(dates.map((date) => date.format("HH:mm"))).toEqual(days.map(() => time));
+                expect(new Set(dates.map((date) => date.day()))).toEqual(new Set(days));
                 expect(timeMs - startTimeMs).toBeLessThanOrEqual(7 * DAY_MS + HOUR_MS);
             },
         ),
