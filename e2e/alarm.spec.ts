@@ -81,7 +81,7 @@ test("the photo task refuses a covered lens and another scene", async ({ phone }
     await expect(phone.getText("Photograph your spot before you save")).toBeVisible();
     await phone.tapButton("Photograph your spot");
     await takePhoto(phone, "Covered lens");
-    await expect(phone.getText("We can't make anything out")).toBeVisible();
+    await expect(phone.getText("Too dark or too plain")).toBeVisible();
     await phone.checkScreen("alarm-scene");
     await takePhoto(phone, "Living room");
     await expect(phone.getButton("Retake photo")).toBeVisible();
@@ -89,9 +89,9 @@ test("the photo task refuses a covered lens and another scene", async ({ phone }
     await saveAndRing(phone);
 
     await takePhoto(phone, "Covered lens");
-    await expect(phone.getText("We can't make anything out")).toBeVisible();
+    await expect(phone.getText("Too dark or too plain")).toBeVisible();
     await takePhoto(phone, "Bedroom");
-    await expect(phone.getText("That doesn't look like your spot")).toBeVisible();
+    await expect(phone.getText("That's not your spot")).toBeVisible();
     await phone.checkScreen("alarm-photo");
     await takePhoto(phone, "Living room, dim and shifted");
     await expect(getRingingScreen(phone)).toBeHidden();

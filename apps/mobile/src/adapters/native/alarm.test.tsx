@@ -12,7 +12,6 @@ const mockResizeImage = jest.fn(() => ({
     renderAsync: async () => ({ saveAsync: async () => ({ uri: "thumbnail.jpg" }) }),
 }));
 
-jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock("expo-notifications");
 jest.mock("expo-camera", () => ({
     CameraView: class extends require("react").Component {

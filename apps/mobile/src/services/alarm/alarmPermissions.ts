@@ -1,18 +1,14 @@
 import type { AlarmTask } from "@lapwing/core";
 import type { PlatformAdapters } from "../../adapters/PlatformAdapters";
+import { findLocationBlocker } from "../recording/findLocationBlocker";
 
 type Adapters = Pick<PlatformAdapters, "pedometer" | "location" | "camera">;
-
-async function canRecordDistance({ location }: Adapters): Promise<boolean> {
-    const { level, isPrecise, isServiceEnabled } = await location.getPermission();
-    return (level === "foreground" || level === "always") && isPrecise && isServiceEnabled;
-}
 
 /** Returns whether the app may use the sensor of `task`. It never prompts, and a failing sensor is unavailable. */
 export function isTaskAvailable(adapters: Adapters, task: AlarmTask): Promise<boolean> {
     const checkSensor = {
         steps: () => adapters.pedometer.isUsable(),
-        distance: () => canRecordDistance(adapters),
+        distance: async () => findLocationBlocker(await adapters.location.getPermission()) === null,
         photo: () => adapters.camera.hasPermission(),
     }[task];
     return checkSensor().catch(() => false);

@@ -8,7 +8,8 @@ import { useAlarmFormatter } from "../../../hooks/alarm/useAlarmFormatter";
 import { usePromptingAction } from "../../../hooks/alarm/useAlarmPermissions";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { useServices } from "../../../providers/servicesContext";
-import { TASK_ICONS } from "../taskIcons";
+
+const TASK_ICONS = { steps: "walk", distance: "run", photo: "camera-outline" } as const;
 
 type Props = { ring: AlarmRing; reason: string };
 

@@ -26,7 +26,10 @@ export function RingingTaskSection({ ring }: Props): ReactNode {
     }
     return (
         <>
-            <ContentCard title={alarmFormatter.formatGoal(ring)} subtitle={t(`alarm.ringing.hint.${ring.task}`)}>
+            <ContentCard
+                title={alarmFormatter.formatGoal(ring)}
+                subtitle={ring.task === "photo" ? undefined : t(`alarm.ringing.hint.${ring.task}`)}
+            >
                 {ring.task !== "photo" && <TaskProgress ring={ring} />}
                 {ring.task === "distance" && <DistanceTaskControls />}
                 {ring.task === "photo" && isAvailable && (
