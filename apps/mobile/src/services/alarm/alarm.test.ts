@@ -13,11 +13,14 @@ import { buildStraightPath } from "@lapwing/dev/shared/generateTrack";
 import { test } from "@lapwing/dev/test/backendTest";
 import { renderSceneThumbnail } from "@lapwing/dev/test/renderSceneThumbnail";
 import { TestPhone } from "@lapwing/dev/test/TestPhone";
-import { expect, onTestFinished, vi } from "vitest";
+import { afterEach, expect, vi } from "vitest";
 import { createStore } from "zustand/vanilla";
 import { AlarmService } from "./alarm.service";
 
 const DISTANCE_GOAL = { task: "distance", taskTarget: 500 } as const;
+
+// Closing the backend needs a real interval, and this hook runs before the fixtures are torn down.
+afterEach(() => void vi.useRealTimers());
 
 /** One process of the app, with the alarm service. */
 class AlarmApp {
@@ -77,7 +80,6 @@ class AlarmApp {
 /** Signs in at noon on a day without a daylight-saving change near it, and saves a daily alarm for 06:30. */
 async function launchWithAlarm(backend: DevBackend, overrides?: Partial<AlarmSettings>) {
     vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
-    onTestFinished(() => void vi.useRealTimers());
     backend.clock.setTime(new Date(2027, 5, 7, 12).getTime());
     const app = new AlarmApp(backend, new TestPhone(backend));
     await (await app.phone.start(app.alarm)).signIn();
