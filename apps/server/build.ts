@@ -1,15 +1,4 @@
 import { build } from "esbuild";
-import manifest from "./package.json" with { type: "json" };
+import { BUNDLE_OPTIONS } from "./bundleOptions";
 
-await build({
-    entryPoints: ["src/main.ts", "src/importWays.ts"],
-    outdir: "dist",
-    bundle: true,
-    platform: "node",
-    format: "esm",
-    target: "node20",
-    sourcemap: true,
-    // Core is TypeScript source, so it is bundled. Registry packages load from node_modules.
-    external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith("@lapwing/")),
-    logLevel: "info",
-});
+await build({ ...BUNDLE_OPTIONS, entryPoints: ["src/main.ts", "src/importWays.ts"], outdir: "dist", logLevel: "info" });

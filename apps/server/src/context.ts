@@ -6,6 +6,7 @@ import type { MediaDirectory } from "./adapters/mediaDirectory";
 import type { PaymentProcessor } from "./adapters/paymentProcessor";
 import type { SmsSender } from "./adapters/smsSender";
 import type { Database } from "./database/connection";
+import type { AccessTokens } from "./features/auth/accessTokens";
 import type { RateLimiter, RateLimits } from "./http/rateLimiter";
 import type { Realtime } from "./realtime/realtime";
 
@@ -32,7 +33,12 @@ export type ServerDependencies = {
     mediaResourcePolicy: "same-origin" | "cross-origin";
 };
 
-export type ServerContext = ServerDependencies & { database: Database; rateLimiter: RateLimiter; realtime: Realtime };
+export type ServerContext = ServerDependencies & {
+    database: Database;
+    accessTokens: AccessTokens;
+    rateLimiter: RateLimiter;
+    realtime: Realtime;
+};
 
 /** Runs every minute. It must be idempotent, and safe when several processes run it at once. */
 export type PeriodicTask = (context: ServerContext) => Promise<void>;

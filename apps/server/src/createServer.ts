@@ -1,7 +1,7 @@
 import type { ServerContext, ServerDependencies } from "./context";
 import { createDatabase, createPool } from "./database/connection";
 import { migrateDatabase } from "./database/migrate";
-import { authenticateToken } from "./features/auth/sessions.service";
+import { createAccessTokens } from "./features/auth/accessTokens";
 import { createRouteHandlers, periodicTasks } from "./features/registry";
 import { createHttpApp } from "./http/createHttpApp";
 import { createRateLimiter } from "./http/rateLimiter";
@@ -21,7 +21,7 @@ export type LapwingServer = {
 
 /** Migrates the database and attaches the API to `dependencies.httpServer`. */
 export async function createServer(dependencies: ServerDependencies): Promise<LapwingServer> {
-    const { httpServer, databaseUrl, logger, rateLimits } = dependencies;
+    const { httpServer, databaseUrl, jwtSecret, clock, logger, rateLimits } = dependencies;
     const pool = createPool(databaseUrl, logger);
     const database = createDatabase(pool);
     await migrateDatabase(database);
@@ -29,10 +29,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<La
     const context: ServerContext = {
         ...dependencies,
         database,
+        accessTokens: await createAccessTokens(database, clock, jwtSecret),
         rateLimiter: createRateLimiter(pool, rateLimits),
         realtime: createRealtime({ databaseUrl, logger }),
     };
-    const app = createHttpApp(context, createRouteHandlers(context), (token) => authenticateToken(context, token));
+    const app = createHttpApp(context, createRouteHandlers(context));
     httpServer.on("request", app);
     const socketHandlers = startSocketHandlers(context);
 

@@ -15,14 +15,7 @@ import type { RouteHandlers } from "./routeHandlers";
 const DEFAULT_MAX_BODY_BYTES = 32_000;
 const MIN_COMPRESSED_BYTES = 16_000;
 
-/** Resolves to the user of an access token. @throws HttpError 401. */
-type Authenticate = (accessToken: string) => Promise<{ userId: string }>;
-
-export function createHttpApp(
-    context: ServerContext,
-    handlers: RouteHandlers<typeof routeContracts>,
-    authenticate: Authenticate,
-): Express {
+export function createHttpApp(context: ServerContext, handlers: RouteHandlers<typeof routeContracts>): Express {
     const app = express();
     app.set("trust proxy", context.trustedProxies);
     app.set("etag", false);
@@ -34,7 +27,7 @@ export function createHttpApp(
     for (const [routeName, contract] of Object.entries<RouteContract>(routeContracts)) {
         // `handlers` is typed per route; this loop needs only their common shape.
         const handle = handlers[routeName as RouteName] as (input: object) => Promise<unknown>;
-        app[contract.method](contract.path, createRouteMiddleware(context, contract, handle, authenticate));
+        app[contract.method](contract.path, createRouteMiddleware(context, contract, handle));
     }
 
     app.use("/media", express.static(context.mediaDirectory.path, { index: false, redirect: false, maxAge: "1d" }));
@@ -63,10 +56,9 @@ function createRequestLogger(logger: Logger): RequestHandler {
 }
 
 function createRouteMiddleware(
-    { rateLimiter }: ServerContext,
+    { accessTokens, rateLimiter }: ServerContext,
     contract: RouteContract,
     handle: (input: object) => Promise<unknown>,
-    authenticate: Authenticate,
 ): RequestHandler {
     const absentSchema = z.unknown().optional();
     const { params = absentSchema, query = absentSchema, body = absentSchema } = contract;
@@ -78,7 +70,7 @@ function createRouteMiddleware(
         response.set("Cache-Control", "no-store");
         const clientAddress = getClientAddress(request);
         const accessToken = request.get("Authorization")?.replace(/^Bearer +/i, "") ?? "";
-        const userId = contract.isPublic ? undefined : (await authenticate(accessToken)).userId;
+        const userId = contract.isPublic ? undefined : (await accessTokens.verifyToken(accessToken)).userId;
         await rateLimiter.enforceLimit(
             userId ? "requestsPerAthlete" : "publicRequestsPerClient",
             userId ?? clientAddress,

@@ -7,7 +7,6 @@ import {
 } from "@lapwing/core";
 import { sql, type SqlBool } from "kysely";
 import type { ServerContext } from "../context";
-import { authenticateToken } from "../features/auth/sessions.service";
 import { createDuelEventHandlers } from "../features/duels/duels.events";
 import { DuelSweeper } from "../features/duels/DuelSweeper";
 import { announcePushMessages } from "../features/push/push.service";
@@ -41,7 +40,7 @@ export function startSocketHandlers(context: ServerContext): { close(): Promise<
 
     realtime.io.use((socket, next) => {
         const { token } = socket.handshake.auth;
-        authenticateToken(context, typeof token === "string" ? token : "").then(
+        context.accessTokens.verifyToken(typeof token === "string" ? token : "").then(
             ({ id, userId }) => {
                 socket.data = { userId, sessionId: id, lastPacketUptimeMs: performance.now() };
                 next();

@@ -15,5 +15,6 @@ export const systemContracts = defineContracts({
         summary: "Read this document",
         isPublic: true,
         response: z.unknown(),
+        responseType: "application/json",
     },
 });

@@ -4,7 +4,7 @@ import type { Database } from "../../database/connection";
 import type { Tables } from "../../database/tables";
 import { convertActivityRow } from "./activities.repository";
 
-const CHANGE_PAGE_SIZE = 200;
+const CHANGE_PAGE_SIZE = 16;
 
 export async function insertTombstone(
     transaction: Database,

@@ -1,26 +1,13 @@
 import { createHash, randomBytes } from "node:crypto";
-import { DAY_MS, MINUTE_MS, type Tokens } from "@lapwing/core";
-import { jwtVerify, SignJWT } from "jose";
+import { DAY_MS, type Tokens } from "@lapwing/core";
 import type { ServerContext } from "../../context";
 import { createUnauthorizedError } from "../../http/HttpError";
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 /** Counted from the last refresh. */
 const SESSION_LIFETIME_MS = 365 * DAY_MS;
-const JWT_ALGORITHM = "HS256";
-
-type Session = { id: string; userId: string };
 
 function hashRefreshToken(refreshToken: string): string {
     return createHash("sha256").update(refreshToken).digest("base64url");
-}
-
-function signAccessToken({ clock, jwtSecret }: ServerContext, session: Session): Promise<string> {
-    return new SignJWT({ sid: session.id })
-        .setProtectedHeader({ alg: JWT_ALGORITHM })
-        .setSubject(session.userId)
-        .setExpirationTime(new Date(clock.now() + ACCESS_TOKEN_LIFETIME_MS))
-        .sign(Buffer.from(jwtSecret));
 }
 
 export async function createSession(context: ServerContext, userId: string): Promise<Tokens> {
@@ -34,7 +21,7 @@ export async function createSession(context: ServerContext, userId: string): Pro
         })
         .returning(["id", "userId"])
         .executeTakeFirstOrThrow();
-    return { refreshToken, accessToken: await signAccessToken(context, session) };
+    return { refreshToken, accessToken: await context.accessTokens.signToken(session) };
 }
 
 /** Returns a new access token. The refresh token does not rotate, so a lost response cannot sign an athlete out. */
@@ -48,26 +35,9 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
         .returning(["id", "userId"])
         .executeTakeFirst();
     if (!session) throw createUnauthorizedError("refresh token is unknown, revoked or expired");
-    return signAccessToken(context, session);
+    return context.accessTokens.signToken(session);
 }
 
 export async function revokeSession({ database }: ServerContext, refreshToken: string): Promise<void> {
     await database.deleteFrom("sessions").where("refreshTokenHash", "=", hashRefreshToken(refreshToken)).execute();
-}
-
-/** Verifies the token and that its session still exists, so that revocation is immediate. @throws HttpError 401. */
-export async function authenticateToken(context: ServerContext, accessToken: string): Promise<Session> {
-    const { payload } = await jwtVerify<{ sid: string }>(accessToken, Buffer.from(context.jwtSecret), {
-        algorithms: [JWT_ALGORITHM],
-        currentDate: new Date(context.clock.now()),
-    }).catch(() => {
-        throw createUnauthorizedError("access token is missing, invalid or expired");
-    });
-    const session = await context.database
-        .selectFrom("sessions")
-        .select(["id", "userId"])
-        .where("id", "=", payload.sid)
-        .executeTakeFirst();
-    if (!session) throw createUnauthorizedError(`sessionId=${payload.sid} is revoked`);
-    return session;
 }

@@ -1,12 +1,11 @@
-import type { Athlete, Page, Post, PostComment } from "@lapwing/core";
-import { sql, type Expression, type SqlBool } from "kysely";
+import type { Page, Post, PostComment } from "@lapwing/core";
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from "kysely";
 import type { Database } from "../../database/connection";
+import type { Tables } from "../../database/tables";
 import { createNotFoundError } from "../../http/HttpError";
 import { buildPage, PAGE_QUERY_LIMIT, parseCursor, timeCursorSchema } from "../../http/pagination";
 import { isUserVisibleTo } from "../friends/friends.repository";
-
-const AUTHOR = sql<Athlete>`
-    json_build_object('id', users.id, 'displayName', users.display_name, 'avatarKey', users.avatar_key)`;
+import { ATHLETE_JSON } from "../profile/users.repository";
 
 /** A condition on `posts`, joined with its author in `users`. */
 function isPostVisibleTo(viewerId: string): Expression<SqlBool> {
@@ -37,7 +36,7 @@ async function selectPosts(database: Database, viewerId: string, condition: Expr
         .select(["posts.id", "posts.createdAt", "kind", "text", "activity", "duelDistanceM"])
         .select(["likeCount", "commentCount", "isHidden"])
         .select([
-            AUTHOR.as("author"),
+            ATHLETE_JSON.as("author"),
             sql<string[]>`ARRAY(SELECT key FROM photos WHERE post_id = posts.id ORDER BY sort_index)`.as("photoKeys"),
             // PostgreSQL would evaluate EXISTS by hashing every like that the viewer has ever given.
             sql<boolean>`(SELECT count(*) > 0 FROM likes WHERE post_id = posts.id AND user_id = ${viewerId})`.as(
@@ -64,6 +63,19 @@ export async function getPost(database: Database, viewerId: string, postId: stri
     return post;
 }
 
+function selectVisiblePost(
+    database: Database,
+    viewerId: string,
+    postId: string,
+): SelectQueryBuilder<Tables, "posts" | "users", { userId: string }> {
+    return database
+        .selectFrom("posts")
+        .innerJoin("users", "users.id", "posts.userId")
+        .select("posts.userId")
+        .where("posts.id", "=", postId)
+        .where(isPostVisibleTo(viewerId));
+}
+
 /** Runs `applyChange` in a transaction that holds the post's lock. @throws HttpError 404 unless the post is visible. */
 export function changeVisiblePost(
     database: Database,
@@ -72,12 +84,7 @@ export function changeVisiblePost(
     applyChange: (transaction: Database, authorId: string) => Promise<unknown>,
 ): Promise<void> {
     return database.transaction().execute(async (transaction) => {
-        const post = await transaction
-            .selectFrom("posts")
-            .innerJoin("users", "users.id", "posts.userId")
-            .select("posts.userId")
-            .where("posts.id", "=", postId)
-            .where(isPostVisibleTo(viewerId))
+        const post = await selectVisiblePost(transaction, viewerId, postId)
             .forNoKeyUpdate("posts")
             .executeTakeFirstOrThrow(() => createNotFoundError("post", postId));
         await applyChange(transaction, post.userId);
@@ -91,11 +98,13 @@ export async function listComments(
     postId: string,
     cursor?: string,
 ): Promise<Page<PostComment>> {
-    await getPost(database, viewerId, postId);
+    await selectVisiblePost(database, viewerId, postId).executeTakeFirstOrThrow(() =>
+        createNotFoundError("post", postId),
+    );
     const rows = await database
         .selectFrom("comments")
         .innerJoin("users", "users.id", "comments.userId")
-        .select(["comments.id", "comments.createdAt", "text", AUTHOR.as("author")])
+        .select(["comments.id", "comments.createdAt", "text", ATHLETE_JSON.as("author")])
         .where("postId", "=", postId)
         .where(isUserVisibleTo(viewerId))
         .where(isOlderThanCursor("comments", cursor))

@@ -11,6 +11,7 @@ import {
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from "kysely";
 import { z } from "zod";
 import type { Database } from "../../database/connection";
+import { escapeLikePattern } from "../../database/escapeLikePattern";
 import type { Tables } from "../../database/tables";
 import { buildPage, PAGE_QUERY_LIMIT, parseCursor } from "../../http/pagination";
 import { isUserVisibleTo } from "./friends.repository";
@@ -43,7 +44,7 @@ function selectRelatedAthletes(
 export async function searchAthletes(database: Database, viewerId: string, name: string): Promise<RelatedAthlete[]> {
     const foldedName = foldText(name);
     if (foldedName === "") return [];
-    const prefixPattern = `${foldedName.replace(/[\\%_]/g, "\\$&")}%`;
+    const prefixPattern = `${escapeLikePattern(foldedName)}%`;
     const indexedName = sql`search_name COLLATE "C"`;
     const athletes = selectRelatedAthletes(database, viewerId);
     const prefixMatches = await athletes

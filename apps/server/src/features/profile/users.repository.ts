@@ -1,4 +1,5 @@
-import { getRegionDefaults, type Profile } from "@lapwing/core";
+import { getRegionDefaults, type Athlete, type Profile } from "@lapwing/core";
+import { sql } from "kysely";
 import type { Database } from "../../database/connection";
 
 export const PROFILE_COLUMNS = [
@@ -12,6 +13,10 @@ export const PROFILE_COLUMNS = [
     "timeZone",
     "privacySeed",
 ] as const;
+
+/** A row of `users` as other athletes see it. */
+export const ATHLETE_JSON = sql<Athlete>`
+    json_build_object('id', users.id, 'displayName', users.display_name, 'avatarKey', users.avatar_key)`;
 
 export function findOrCreateUser(
     database: Database,

@@ -10,6 +10,7 @@ import {
 import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
 import type { Database } from "../../database/connection";
+import { escapeLikePattern } from "../../database/escapeLikePattern";
 import type { Tables } from "../../database/tables";
 import { createNotFoundError } from "../../http/HttpError";
 import { buildPage, PAGE_QUERY_LIMIT, parseCursor } from "../../http/pagination";
@@ -55,7 +56,7 @@ export async function listProducts(
     if (sortKey) query = query.where(sql<boolean>`(position, id) > (${sql.join(sortKey)})`);
     if (category) query = query.where("category", "=", category);
     for (const word of foldText(search).split(" ").filter(Boolean)) {
-        query = query.where("searchText", "like", `%${word.replace(/[\\%_]/g, "\\$&")}%`);
+        query = query.where("searchText", "like", `%${escapeLikePattern(word)}%`);
     }
     return buildPage(await query.limit(PAGE_QUERY_LIMIT).execute(), ({ position, id }) => [position, id]);
 }

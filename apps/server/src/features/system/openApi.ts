@@ -2,6 +2,7 @@ import { OpenApiGeneratorV31, OpenAPIRegistry } from "@asteasolutions/zod-to-ope
 import { errorResponseSchema, routeContracts, type RouteContract } from "@lapwing/core";
 
 const JSON_TYPE = "application/json";
+const errorSchema = errorResponseSchema.meta({ id: "Error" });
 
 export function buildOpenApiDocument(publicBaseUrl: string): object {
     const registry = new OpenAPIRegistry();
@@ -21,7 +22,7 @@ export function buildOpenApiDocument(publicBaseUrl: string): object {
             request: { params, query, body: body && { required: true, content: { [JSON_TYPE]: { schema: body } } } },
             responses: {
                 200: { description: "Success", content: { [responseType]: { schema: response } } },
-                default: { description: "Error", content: { [JSON_TYPE]: { schema: errorResponseSchema } } },
+                default: { description: "Error", content: { [JSON_TYPE]: { schema: errorSchema } } },
             },
         });
     }

@@ -5,12 +5,12 @@ import type { RouteHandlers } from "../../http/routeHandlers";
 import { buildOpenApiDocument } from "./openApi";
 
 export function createSystemRoutes({ database, publicBaseUrl }: ServerContext): RouteHandlers<typeof systemContracts> {
-    let openApiDocument: object | undefined;
+    let openApiDocument: string | undefined;
     return {
         async getHealth() {
             await sql`SELECT 1`.execute(database);
             return { status: "ok" };
         },
-        getOpenApiDocument: async () => (openApiDocument ??= buildOpenApiDocument(publicBaseUrl)),
+        getOpenApiDocument: async () => (openApiDocument ??= JSON.stringify(buildOpenApiDocument(publicBaseUrl))),
     };
 }
