@@ -60,6 +60,11 @@ test("an athlete creates a segment, loses it to a rival and claims it back", asy
     await expect(effortRow).toContainText(/2:\d\d · 2:\d\d.*Your best/);
     await effortRow.scrollIntoViewIfNeeded();
     await phone.checkScreen("activity-segments");
+
+    await effortRow.click();
+    await phone.tapButton("Delete segment");
+    await phone.tapButton("Delete");
+    await expect(phone.getText("No segment times on this activity")).toBeVisible();
 });
 
 test("offline, the segment list offers Retry", async ({ phone }) => {

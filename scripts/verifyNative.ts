@@ -6,6 +6,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 const APP_DIRECTORY = join(import.meta.dirname, "../apps/mobile");
+const EXPO_CLI_PATH = createRequire(join(APP_DIRECTORY, "package.json")).resolve("expo/bin/cli");
 
 const ANDROID_PERMISSIONS = [
     "ACCESS_BACKGROUND_LOCATION",
@@ -45,21 +46,17 @@ type ModResults = {
 };
 
 function runExpo(...commandArguments: string[]): string {
-    return execFileSync(
-        process.execPath,
-        [createRequire(import.meta.url).resolve("expo/bin/cli"), ...commandArguments],
-        {
-            cwd: APP_DIRECTORY,
-            encoding: "utf8",
-            maxBuffer: Infinity,
-            env: {
-                EXPO_OFFLINE: "1",
-                EXPO_NO_TELEMETRY: "1",
-                EXPO_PUBLIC_API_URL: "https://api.invalid",
-                ...process.env,
-            },
+    return execFileSync(process.execPath, [EXPO_CLI_PATH, ...commandArguments], {
+        cwd: APP_DIRECTORY,
+        encoding: "utf8",
+        maxBuffer: Infinity,
+        env: {
+            EXPO_OFFLINE: "1",
+            EXPO_NO_TELEMETRY: "1",
+            EXPO_PUBLIC_API_URL: "https://api.invalid",
+            ...process.env,
         },
-    );
+    });
 }
 
 function verifyPermissions(): void {

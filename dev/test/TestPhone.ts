@@ -1,6 +1,5 @@
 import type { LatLng } from "@lapwing/core";
 import type { PlatformAdapters } from "@lapwing/mobile/src/adapters/PlatformAdapters";
-import type { KeyValueStorage } from "@lapwing/mobile/src/adapters/storage";
 import { ActivitiesService } from "@lapwing/mobile/src/services/activities/activities.service";
 import { createBaseServices, type BaseServices } from "@lapwing/mobile/src/services/createBaseServices";
 import { RecorderService } from "@lapwing/mobile/src/services/recording/recorder.service";
@@ -8,16 +7,8 @@ import { onTestFinished } from "vitest";
 import type { DevBackend } from "../server/startDevBackend";
 import { FakePhone, type PhoneState } from "../shared/FakePhone";
 import { generateTrack } from "../shared/generateTrack";
+import { createMemoryStorage } from "../shared/memoryStorage";
 import { getTestEmail } from "../shared/testLogins";
-
-export function createMemoryStorage(values = new Map<string, string>()): KeyValueStorage {
-    return {
-        getItem: async (key) => values.get(key) ?? null,
-        setItem: async (key, value) => void values.set(key, value),
-        removeItem: async (key) => void values.delete(key),
-        getAllKeys: async () => [...values.keys()],
-    };
-}
 
 type Backend = Pick<DevBackend, "apiUrl" | "clock" | "mailer">;
 type Options = { adapters?: Partial<PlatformAdapters>; state?: Partial<PhoneState> };

@@ -87,6 +87,7 @@ const FOREIGN_INPUTS: Partial<Record<RouteName, UntypedInput[]>> = {
     listActivitySegments: withId(ids.activity),
     deleteActivity: withId(ids.activity),
     createSegment: [{ body: { name: "Hill", activityId: ids.activity, startDistanceM: 500, endDistanceM: 1500 } }],
+    deleteSegment: withId(ids.segment),
     createOrder: [{ body: { ...(await buildOrderRequest(stranger, [await insertProduct(backend)])), id: ids.order } }],
     getOrder: withId(ids.order),
     checkOrderPayment: withId(ids.order),

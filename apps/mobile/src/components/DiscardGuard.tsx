@@ -1,8 +1,8 @@
 import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmDialog } from "../../../components/ConfirmDialog";
-import { useAppNavigation } from "../../../hooks/useAppNavigation";
+import { useAppNavigation } from "../hooks/useAppNavigation";
+import { ConfirmDialog } from "./ConfirmDialog";
 
 type Props = { hasDraft: boolean };
 
@@ -15,10 +15,10 @@ export function DiscardGuard({ hasDraft }: Props): ReactNode {
     if (!blockedAction) return null;
     return (
         <ConfirmDialog
-            title={t("community.discard.title")}
-            message={t("community.discard.message")}
-            confirmLabel={t("community.discard.confirm")}
-            dismissLabel={t("community.discard.dismiss")}
+            title={t("common.discardDraft.title")}
+            message={t("common.discardDraft.message")}
+            confirmLabel={t("common.discardDraft.confirm")}
+            dismissLabel={t("common.discardDraft.dismiss")}
             isDestructive
             onConfirm={() => navigation.dispatch(blockedAction)}
             onDismiss={() => setBlockedAction(null)}

@@ -1,7 +1,8 @@
 import { HOUR_MS } from "@lapwing/core";
 import { DevClock } from "@lapwing/dev/shared/DevClock";
+import { createMemoryStorage } from "@lapwing/dev/shared/memoryStorage";
 import { test } from "@lapwing/dev/test/backendTest";
-import { createMemoryStorage, TestPhone } from "@lapwing/dev/test/TestPhone";
+import { TestPhone } from "@lapwing/dev/test/TestPhone";
 import { expect, vi } from "vitest";
 
 test("concurrent requests share one early token refresh", async ({ backend }) => {

@@ -6,7 +6,7 @@ import { profileSchema } from "./profile.contracts";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-export const emailSchema = z
+const emailSchema = z
     .string()
     .normalize("NFKC")
     .trim()
@@ -18,7 +18,7 @@ export const emailSchema = z
     );
 
 /** Accepts spaces, hyphens, and full-width or Arabic digits. */
-export const signInCodeSchema = z.string().max(32).overwrite(parseDigits).length(SIGN_IN_CODE_LENGTH);
+const signInCodeSchema = z.string().max(32).overwrite(parseDigits).length(SIGN_IN_CODE_LENGTH);
 
 const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(200) });
 export const tokensSchema = refreshTokenBodySchema.extend({ accessToken: z.string() });

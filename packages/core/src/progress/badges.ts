@@ -17,7 +17,7 @@ export const BADGE_CODES = [
 ] as const;
 export type BadgeCode = (typeof BADGE_CODES)[number];
 
-export type BadgeActivity = {
+type BadgeActivity = {
     type: ActivityType;
     distanceM: number;
     elevGainM: number;

@@ -1,7 +1,14 @@
 import { z } from "zod";
 import { athleteSchema } from "../account/profile.contracts";
 import { defineContracts } from "../api/contract";
-import { createPageSchema, createTextSchema, idParamsSchema, idSchema, pageQuerySchema } from "../api/schemas";
+import {
+    createPageSchema,
+    createTextSchema,
+    emptySchema,
+    idParamsSchema,
+    idSchema,
+    pageQuerySchema,
+} from "../api/schemas";
 import { positionQuerySchema } from "../challenges/challenges.contracts";
 import { activityTypeSchema } from "../track/activities.contracts";
 
@@ -30,6 +37,7 @@ const segmentSchema = z.object({
 export type Segment = z.infer<typeof segmentSchema>;
 
 const segmentDetailSchema = segmentSchema.extend({
+    isOwn: z.boolean(),
     ownBest: z.object({ elapsedS: z.int(), rank: z.int() }).nullable(),
 });
 export type SegmentDetail = z.infer<typeof segmentDetailSchema>;
@@ -68,6 +76,13 @@ export const segmentsContracts = defineContracts({
         summary: "Read a segment with its holder and the own best time",
         params: idParamsSchema,
         response: segmentDetailSchema,
+    },
+    deleteSegment: {
+        method: "delete",
+        path: "/segments/:id",
+        summary: "Delete a segment that the caller created, with its efforts",
+        params: idParamsSchema,
+        response: emptySchema,
     },
     listSegmentBoard: {
         method: "get",

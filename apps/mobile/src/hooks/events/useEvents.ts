@@ -18,7 +18,7 @@ export function useEvent(id: string): ApiQuery<"getEvent"> {
 /** Reloads the events after a refusal too, because a refusal means that the event on screen is outdated. */
 export function useParticipationChange(
     routeName: "joinEvent" | "leaveEvent",
-    onSuccess: () => void,
+    onSuccess?: () => void,
 ): Action<string, ScheduledEvent> {
     const { api } = useServices();
     const queryClient = useQueryClient();

@@ -32,3 +32,7 @@ export function useCreateSegment(): ApiMutation<"createSegment"> {
         isErrorHandled: true,
     });
 }
+
+export function useDeleteSegment(onSuccess: () => void): ApiMutation<"deleteSegment"> {
+    return useApiMutation("deleteSegment", { invalidates: ["listNearbySegments", "listActivitySegments"], onSuccess });
+}

@@ -30,7 +30,7 @@ export const challenges = {
     completionHint: "Record along the route and it completes by itself when you save.",
     start: "Start challenge",
     viewActivity: "View activity",
-    credit: "Routes © OpenStreetMap contributors",
+    credit: "Challenge routes © OpenStreetMap contributors",
     noWaysTitle: "No mapped routes nearby",
     noWaysMessage: "We have no roads or paths around here yet. We'll look again when you're somewhere else.",
     noPositionTitle: "We can't tell where you are",

@@ -21,6 +21,12 @@ export const common = {
     noCountryMessage: "Check the spelling, or try its English name.",
     activityType: { run: "Run", ride: "Ride" },
     tabs: { Home: "Home", History: "History", Race: "Race", Community: "Community", Profile: "Profile" },
+    discardDraft: {
+        title: "Discard your draft?",
+        message: "What you have written will be lost.",
+        confirm: "Discard",
+        dismiss: "Keep editing",
+    },
     errors: {
         loadTitle: "That didn't load",
         offlineTitle: "No connection",

@@ -46,12 +46,6 @@ export const community = {
         noActivityMessage: "Record a run or a ride, then add it to a post.",
         published: "Posted",
     },
-    discard: {
-        title: "Discard your draft?",
-        message: "What you have written will be lost.",
-        confirm: "Discard",
-        dismiss: "Keep editing",
-    },
     menu: {
         title: { post: "Post options", comment: "Comment options" },
         open: { post: "Options for the post by {{name}}", comment: "Options for the comment by {{name}}" },

@@ -30,6 +30,9 @@ export const segments = {
     invalidName: "Enter a name of up to {{maxLength}} characters.",
     publicNotice: "Segments are public, with your name and time. Choose a stretch away from your home.",
     publish: "Publish segment",
+    delete: "Delete segment",
+    deleteTitle: "Delete this segment?",
+    deleteMessage: "It disappears for everyone, along with all the times set on it.",
     problems: {
         tooShort: "Choose a stretch of at least {{minLength}}.",
         tooLong: "Choose a stretch of at most {{maxLength}}.",

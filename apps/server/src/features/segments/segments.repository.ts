@@ -19,6 +19,7 @@ import { createNotFoundError } from "../../http/HttpError";
 import { buildPage, PAGE_QUERY_LIMIT, parseCursor } from "../../http/pagination";
 import type { AnalyzedActivity } from "../activities/activities.repository";
 import { isUserVisibleTo, selectHiddenUserIds } from "../friends/friends.repository";
+import { ATHLETE_JSON } from "../profile/users.repository";
 
 const NEARBY_RADIUS_M = 25_000;
 /** The index orders by planar degrees, so more rows are read than are listed and then ordered by true distance. */
@@ -32,8 +33,7 @@ const boardCursorSchema = z.tuple([z.int(), z.int(), z.int32()]);
 /** A FROM item with the entries of every board whose `users` row meets `isListed`. */
 function selectBoard(isListed: Expression<SqlBool>): Expression<unknown> {
     return sql`(
-        SELECT segment_bests.*,
-            json_build_object('id', users.id, 'displayName', display_name, 'avatarKey', avatar_key) AS athlete
+        SELECT segment_bests.*, ${ATHLETE_JSON} AS athlete
         FROM segment_bests JOIN users ON users.id = user_id WHERE ${isListed}
     ) AS board`;
 }
@@ -94,7 +94,7 @@ export async function listHolders(
 /** @throws HttpError 404. */
 export async function getSegment(database: Database, viewerId: string, segmentId: string): Promise<SegmentDetail> {
     const { rows } = await sql<SegmentDetail>`
-        SELECT ${selectSegmentColumns(viewerId)}, (
+        SELECT ${selectSegmentColumns(viewerId)}, creator_id = ${viewerId} AS is_own, (
             SELECT json_build_object('elapsedS', own.elapsed_s, 'rank', (
                 SELECT count(*) FROM segment_bests
                 WHERE segment_id = ${segmentId} AND (elapsed_s, effort_id) <= (own.elapsed_s, own.effort_id)
@@ -106,6 +106,16 @@ export async function getSegment(database: Database, viewerId: string, segmentId
     `.execute(database);
     if (!rows[0]) throw createNotFoundError("segment", segmentId);
     return rows[0];
+}
+
+/** @throws HttpError 404 unless `creatorId` created the segment. */
+export async function deleteSegment(database: Database, creatorId: string, segmentId: string): Promise<void> {
+    await database
+        .deleteFrom("segments")
+        .where("id", "=", segmentId)
+        .where("creatorId", "=", creatorId)
+        .returning("id")
+        .executeTakeFirstOrThrow(() => createNotFoundError("segment", segmentId));
 }
 
 export async function listSegmentBoard(

@@ -2,7 +2,13 @@ import type { segmentsContracts } from "@lapwing/core";
 import type { ServerContext } from "../../context";
 import type { RouteHandlers } from "../../http/routeHandlers";
 import { getActivity } from "../activities/activities.repository";
-import { getSegment, listActivitySegments, listNearbySegments, listSegmentBoard } from "./segments.repository";
+import {
+    deleteSegment,
+    getSegment,
+    listActivitySegments,
+    listNearbySegments,
+    listSegmentBoard,
+} from "./segments.repository";
 import { createSegment } from "./segments.service";
 
 export function createSegmentsRoutes(context: ServerContext): RouteHandlers<typeof segmentsContracts> {
@@ -11,6 +17,10 @@ export function createSegmentsRoutes(context: ServerContext): RouteHandlers<type
         listNearbySegments: ({ userId, query }) => listNearbySegments(database, userId, query),
         createSegment: ({ userId, body }) => createSegment(context, userId, body),
         getSegment: ({ userId, params }) => getSegment(database, userId, params.id),
+        async deleteSegment({ userId, params }) {
+            await deleteSegment(database, userId, params.id);
+            return {};
+        },
         listSegmentBoard: ({ userId, params, query }) => listSegmentBoard(database, userId, params.id, query.cursor),
         async listActivitySegments({ userId, params }) {
             const activity = await getActivity(database, userId, params.id);

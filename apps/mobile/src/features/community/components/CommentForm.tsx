@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
+import { DiscardGuard } from "../../../components/DiscardGuard";
 import { IconAction } from "../../../components/IconAction";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { Column, Row } from "../../../components/Stack";
@@ -11,7 +12,6 @@ import { useApiMutation } from "../../../hooks/api/useApiMutation";
 import { showToast } from "../../../hooks/feedback";
 import { useForm } from "../../../hooks/useForm";
 import { useServices } from "../../../providers/servicesContext";
-import { DiscardGuard } from "./DiscardGuard";
 
 const commentFormSchema = z.object({ text: commentTextSchema });
 

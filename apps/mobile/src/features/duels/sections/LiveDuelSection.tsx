@@ -1,8 +1,7 @@
 import { SECOND_MS } from "@lapwing/core";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppButton } from "../../../components/AppButton";
-import { ConfirmDialog } from "../../../components/ConfirmDialog";
+import { ConfirmButton } from "../../../components/ConfirmButton";
 import { ContentCard } from "../../../components/ContentCard";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { useAction } from "../../../hooks/useAction";
@@ -25,7 +24,6 @@ export function LiveDuelSection({ duel }: Props): ReactNode {
     const race = useRace();
     const progress = useRaceProgress();
     const nowMs = useNow();
-    const [isGivingUp, setIsGivingUp] = useState(false);
     const forfeit = useAction(() => duels.forfeitDuel(duel.id));
 
     const name = duel.opponent.displayName;
@@ -36,11 +34,19 @@ export function LiveDuelSection({ duel }: Props): ReactNode {
     const opponentDistanceM = duel.opponentProgress.distanceM;
     const footer =
         ownDistanceM < duel.distanceM ? (
-            <AppButton
+            <ConfirmButton
                 label={t("duels.giveUp.action")}
                 icon="flag-outline"
                 variant="outlined"
-                onPress={() => setIsGivingUp(true)}
+                isLoading={forfeit.isPending}
+                dialog={{
+                    title: t("duels.giveUp.title"),
+                    message: t("duels.giveUp.message", { name }),
+                    confirmLabel: t("duels.giveUp.action"),
+                    dismissLabel: t("recording.finishDialog.keepGoing"),
+                    isDestructive: true,
+                }}
+                onConfirm={forfeit.mutate}
             />
         ) : (
             <NoticeBanner tone="primary" icon="flag-checkered" message={t("duels.awaitingResult")} />
@@ -59,18 +65,6 @@ export function LiveDuelSection({ duel }: Props): ReactNode {
                 <RaceLane name={t("race.you")} distanceM={ownDistanceM} courseDistanceM={duel.distanceM} isOwn />
                 <RaceLane name={name} distanceM={opponentDistanceM} courseDistanceM={duel.distanceM} />
             </ContentCard>
-            {isGivingUp && (
-                <ConfirmDialog
-                    title={t("duels.giveUp.title")}
-                    message={t("duels.giveUp.message", { name })}
-                    confirmLabel={t("duels.giveUp.action")}
-                    dismissLabel={t("recording.finishDialog.keepGoing")}
-                    isDestructive
-                    isLoading={forfeit.isPending}
-                    onConfirm={forfeit.mutate}
-                    onDismiss={() => setIsGivingUp(false)}
-                />
-            )}
         </LiveRaceContainer>
     );
 }

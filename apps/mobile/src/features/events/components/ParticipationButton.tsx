@@ -1,8 +1,8 @@
 import type { ScheduledEvent } from "@lapwing/core";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppButton } from "../../../components/AppButton";
-import { ConfirmDialog } from "../../../components/ConfirmDialog";
+import { ConfirmButton } from "../../../components/ConfirmButton";
 import { useParticipationChange } from "../../../hooks/events/useEvents";
 import { showToast } from "../../../hooks/feedback";
 import { useEventStatus } from "../useEventStatus";
@@ -12,10 +12,8 @@ type Props = { event: ScheduledEvent };
 export function ParticipationButton({ event }: Props): ReactNode {
     const { t } = useTranslation();
     const status = useEventStatus(event);
-    const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
-    const closeConfirmation = (): void => setIsConfirmingLeave(false);
     const join = useParticipationChange("joinEvent", () => showToast(t("events.joinedToast")));
-    const leave = useParticipationChange("leaveEvent", closeConfirmation);
+    const leave = useParticipationChange("leaveEvent");
 
     if (status !== "joined") {
         return (
@@ -28,19 +26,17 @@ export function ParticipationButton({ event }: Props): ReactNode {
         );
     }
     return (
-        <>
-            <AppButton label={t("events.leave")} variant="outlined" onPress={() => setIsConfirmingLeave(true)} />
-            {isConfirmingLeave && (
-                <ConfirmDialog
-                    title={t("events.leaveTitle")}
-                    message={t("events.leaveMessage")}
-                    confirmLabel={t("events.leave")}
-                    isDestructive
-                    isLoading={leave.isPending}
-                    onConfirm={() => leave.mutate(event.id)}
-                    onDismiss={closeConfirmation}
-                />
-            )}
-        </>
+        <ConfirmButton
+            label={t("events.leave")}
+            variant="outlined"
+            isLoading={leave.isPending}
+            dialog={{
+                title: t("events.leaveTitle"),
+                message: t("events.leaveMessage"),
+                confirmLabel: t("events.leave"),
+                isDestructive: true,
+            }}
+            onConfirm={() => leave.mutate(event.id)}
+        />
     );
 }

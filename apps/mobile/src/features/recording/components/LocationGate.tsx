@@ -8,8 +8,6 @@ import { useLocationPermission, useLocationPermissionRequest } from "../../../ho
 import { useOpenAppSettings } from "../../../hooks/useOpenAppSettings";
 import { findLocationBlocker } from "../../../services/recording/findLocationBlocker";
 
-export { findLocationBlocker };
-
 type Props = {
     /** Set during a recording, whose controls must stay reachable. */
     isBypassed?: boolean;

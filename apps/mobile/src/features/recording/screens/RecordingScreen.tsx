@@ -3,6 +3,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ScreenContainer } from "../../../components/ScreenContainer";
 import { useRecording } from "../../../store/recording.store";
+import { OpenStreetMapCredit } from "../../challenges/components/OpenStreetMapCredit";
 import { ActiveRaceCard } from "../../race/components/ActiveRaceCard";
 import { LocationGate, LocationWarning } from "../components/LocationGate";
 import { StorageFailureBanner } from "../components/StorageFailureBanner";
@@ -31,6 +32,7 @@ export function RecordingScreen({ route }: Props): ReactNode {
                 <StorageFailureBanner recording={recording} />
                 <LocationWarning />
                 <LiveMapSection recording={recording} guidePolyline={guidePolyline} />
+                {guidePolyline !== null && <OpenStreetMapCredit />}
                 <LiveFiguresSection recording={recording} />
             </ScreenContainer>
         </LocationGate>

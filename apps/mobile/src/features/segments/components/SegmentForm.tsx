@@ -11,6 +11,7 @@ import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useDebounce } from "use-debounce";
 import { AppButton } from "../../../components/AppButton";
+import { DiscardGuard } from "../../../components/DiscardGuard";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { ScreenContainer } from "../../../components/ScreenContainer";
 import { Column } from "../../../components/Stack";
@@ -22,7 +23,6 @@ import { useForm } from "../../../hooks/useForm";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { joinQuantity } from "../../../i18n/formatter";
 import { useOutboxEntry } from "../../../store/outbox.store";
-import { DiscardGuard } from "../../community/components/DiscardGuard";
 import { StretchMap } from "./StretchMap";
 import { StretchSlider } from "./StretchSlider";
 

@@ -10,10 +10,12 @@ import { StatRow } from "../../../components/StatTile";
 import { StatusChip } from "../../../components/StatusChip";
 import { useFormatter } from "../../../hooks/useFormatter";
 import { formatDuration } from "../../../i18n/formatter";
+import { DeleteSegmentButton } from "../components/DeleteSegmentButton";
 
 type Props = { segment: SegmentDetail };
 
-export function SegmentOverviewSection({ segment: { name, type, polyline, lengthM, ownBest } }: Props): ReactNode {
+export function SegmentOverviewSection({ segment }: Props): ReactNode {
+    const { id, name, type, polyline, lengthM, ownBest, isOwn } = segment;
     const { t } = useTranslation();
     const formatter = useFormatter();
     const noValue = t("common.noValue");
@@ -40,6 +42,7 @@ export function SegmentOverviewSection({ segment: { name, type, polyline, length
                     ]}
                 />
             </ContentCard>
+            {isOwn && <DeleteSegmentButton segmentId={id} />}
             <AppText role="heading" variant="cardTitle">
                 {t("segments.board")}
             </AppText>

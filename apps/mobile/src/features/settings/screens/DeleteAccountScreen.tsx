@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppButton } from "../../../components/AppButton";
-import { ConfirmDialog } from "../../../components/ConfirmDialog";
+import { ConfirmButton } from "../../../components/ConfirmButton";
 import { ContentCard } from "../../../components/ContentCard";
 import { ListRow } from "../../../components/ListRow";
 import { NoticeBanner } from "../../../components/NoticeBanner";
@@ -21,14 +20,24 @@ const CONSEQUENCES = [
 export function DeleteAccountScreen(): ReactNode {
     const { t } = useTranslation();
     const { account } = useServices();
-    const [isConfirming, setIsConfirming] = useState(false);
     const deleteAccount = useAction(() => account.deleteAccount(), {
         onSuccess: () => showToast(t("settings.deletion.done")),
     });
     return (
         <ScreenContainer
             footer={
-                <AppButton label={t("settings.deletion.action")} tone="danger" onPress={() => setIsConfirming(true)} />
+                <ConfirmButton
+                    label={t("settings.deletion.action")}
+                    tone="danger"
+                    isLoading={deleteAccount.isPending}
+                    dialog={{
+                        title: t("settings.deletion.confirmTitle"),
+                        message: t("settings.deletion.confirmMessage"),
+                        confirmLabel: t("settings.deletion.confirm"),
+                        isDestructive: true,
+                    }}
+                    onConfirm={deleteAccount.mutate}
+                />
             }
         >
             <NoticeBanner tone="danger" message={t("settings.deletion.warning", { email: useProfile().email })} />
@@ -42,17 +51,6 @@ export function DeleteAccountScreen(): ReactNode {
                     />
                 ))}
             </ContentCard>
-            {isConfirming && (
-                <ConfirmDialog
-                    title={t("settings.deletion.confirmTitle")}
-                    message={t("settings.deletion.confirmMessage")}
-                    confirmLabel={t("settings.deletion.confirm")}
-                    isDestructive
-                    isLoading={deleteAccount.isPending}
-                    onConfirm={deleteAccount.mutate}
-                    onDismiss={() => setIsConfirming(false)}
-                />
-            )}
         </ScreenContainer>
     );
 }

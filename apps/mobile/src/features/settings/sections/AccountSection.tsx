@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppButton } from "../../../components/AppButton";
-import { ConfirmDialog } from "../../../components/ConfirmDialog";
+import { ConfirmButton } from "../../../components/ConfirmButton";
 import { ContentCard } from "../../../components/ContentCard";
 import { useAction } from "../../../hooks/useAction";
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
@@ -12,15 +12,20 @@ export function AccountSection(): ReactNode {
     const { t } = useTranslation();
     const { account } = useServices();
     const navigation = useAppNavigation();
-    const [isConfirming, setIsConfirming] = useState(false);
     const signOut = useAction(() => account.signOut());
     return (
         <ContentCard title={t("settings.account")} subtitle={useProfile().email}>
-            <AppButton
+            <ConfirmButton
                 label={t("settings.signOut")}
                 icon="logout"
                 variant="outlined"
-                onPress={() => setIsConfirming(true)}
+                isLoading={signOut.isPending}
+                dialog={{
+                    title: t("settings.signOutTitle"),
+                    message: t("settings.signOutMessage"),
+                    confirmLabel: t("settings.signOut"),
+                }}
+                onConfirm={signOut.mutate}
             />
             <AppButton
                 label={t("settings.deletion.title")}
@@ -28,16 +33,6 @@ export function AccountSection(): ReactNode {
                 tone="danger"
                 onPress={() => navigation.navigate("DeleteAccount")}
             />
-            {isConfirming && (
-                <ConfirmDialog
-                    title={t("settings.signOutTitle")}
-                    message={t("settings.signOutMessage")}
-                    confirmLabel={t("settings.signOut")}
-                    isLoading={signOut.isPending}
-                    onConfirm={signOut.mutate}
-                    onDismiss={() => setIsConfirming(false)}
-                />
-            )}
         </ContentCard>
     );
 }

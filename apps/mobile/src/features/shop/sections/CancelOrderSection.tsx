@@ -1,8 +1,7 @@
 import type { Order } from "@lapwing/core";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppButton } from "../../../components/AppButton";
-import { ConfirmDialog } from "../../../components/ConfirmDialog";
+import { ConfirmButton } from "../../../components/ConfirmButton";
 import { useMoneyFormatter } from "../../../hooks/shop/useMoneyFormatter";
 import { useCancelOrder } from "../../../hooks/shop/useOrders";
 
@@ -16,28 +15,23 @@ export function CancelOrderSection({ order, onError }: Props): ReactNode {
     const { t } = useTranslation();
     const formatMoney = useMoneyFormatter();
     const cancelOrder = useCancelOrder();
-    const [isAsking, setIsAsking] = useState(false);
-    const closeDialog = (): void => setIsAsking(false);
     const isPaid = order.status === "paid";
     if (!isPaid && (!order.isOpen || order.isConfirming)) return null;
     const total = formatMoney(order.totalMinor, order.currency);
     return (
-        <>
-            <AppButton label={t("orders.cancel")} variant="outlined" tone="danger" onPress={() => setIsAsking(true)} />
-            {isAsking && (
-                <ConfirmDialog
-                    title={t("orders.cancelTitle")}
-                    message={isPaid ? t("orders.cancelPaidMessage", { total }) : t("orders.cancelUnpaidMessage")}
-                    confirmLabel={t("orders.cancel")}
-                    dismissLabel={t("orders.keep")}
-                    isDestructive
-                    isLoading={cancelOrder.isPending}
-                    onConfirm={() =>
-                        cancelOrder.mutate({ params: { id: order.id } }, { onError, onSettled: closeDialog })
-                    }
-                    onDismiss={closeDialog}
-                />
-            )}
-        </>
+        <ConfirmButton
+            label={t("orders.cancel")}
+            variant="outlined"
+            tone="danger"
+            isLoading={cancelOrder.isPending}
+            dialog={{
+                title: t("orders.cancelTitle"),
+                message: isPaid ? t("orders.cancelPaidMessage", { total }) : t("orders.cancelUnpaidMessage"),
+                confirmLabel: t("orders.cancel"),
+                dismissLabel: t("orders.keep"),
+                isDestructive: true,
+            }}
+            onConfirm={() => cancelOrder.mutate({ params: { id: order.id } }, { onError })}
+        />
     );
 }

@@ -1,8 +1,8 @@
 import { MINUTE_MS, STALE_POSITION_AGE_MS } from "@lapwing/core";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppButton } from "../../../components/AppButton";
-import { ConfirmDialog } from "../../../components/ConfirmDialog";
+import { ConfirmButton } from "../../../components/ConfirmButton";
 import { ContentCard } from "../../../components/ContentCard";
 import { NoticeBanner } from "../../../components/NoticeBanner";
 import { Column } from "../../../components/Stack";
@@ -20,7 +20,6 @@ export function ActiveShareCard({ share, isSending, onText }: Props): ReactNode 
     const { liveShare } = useServices().safety;
     const contacts = useContacts();
     const nowMs = useNow();
-    const [isConfirmingStop, setIsConfirmingStop] = useState(false);
     const { url, expiresAtMs, uploadedFixTimeMs } = share;
 
     const describeProgress = (): string => {
@@ -51,24 +50,20 @@ export function ActiveShareCard({ share, isSending, onText }: Props): ReactNode 
                     />
                 ))}
                 <AppButton label={t("sos.share.textOther")} variant="text" size="compact" onPress={() => onText([])} />
-                <AppButton
+                <ConfirmButton
                     label={t("sos.share.stop")}
                     variant="outlined"
                     tone="danger"
-                    onPress={() => setIsConfirmingStop(true)}
+                    dialog={{
+                        title: t("sos.share.stopTitle"),
+                        message: t("sos.share.stopMessage"),
+                        confirmLabel: t("sos.share.stop"),
+                        dismissLabel: t("sos.share.keep"),
+                        isDestructive: true,
+                    }}
+                    onConfirm={() => liveShare.stopShare()}
                 />
             </Column>
-            {isConfirmingStop && (
-                <ConfirmDialog
-                    title={t("sos.share.stopTitle")}
-                    message={t("sos.share.stopMessage")}
-                    confirmLabel={t("sos.share.stop")}
-                    dismissLabel={t("sos.share.keep")}
-                    isDestructive
-                    onConfirm={() => liveShare.stopShare()}
-                    onDismiss={() => setIsConfirmingStop(false)}
-                />
-            )}
         </ContentCard>
     );
 }
