@@ -6,6 +6,7 @@ export default defineConfig({
         globalSetup: ["dev/test/globalSetup.ts"],
         setupFiles: ["dev/test/seedPropertyTests.ts"],
         expect: { poll: { timeout: 30_000 } },
+        silent: "passed-only",
         testTimeout: 120_000,
         hookTimeout: 120_000,
     },

@@ -110,6 +110,7 @@ test("deleting the account ends a recording and a live share, and clears the pho
     expect(await readStorage()).toContain(`user/${ana.id}`);
 
     await phone.setState({ isOnline: true });
+    await phone.tapButton("Delete my account");
     await phone.tapButton("Delete for good");
     await expect(phone.getText("Your account is deleted")).toBeVisible();
     await expect(phone.getText("Sign in or join")).toBeVisible();

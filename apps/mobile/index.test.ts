@@ -2,35 +2,11 @@ import { signInWithoutServer } from "@lapwing/dev/test/signInWithoutServer";
 import type { LocationObject } from "expo-location";
 import type { TaskManagerTaskExecutor } from "expo-task-manager";
 import type { Services } from "./src/services/createServices";
+import "./test/mockDevice";
 
 const START_TIME_MS = Date.UTC(2027, 0, 4, 8);
 const DEGREES_PER_METER = 1 / 111_195;
 
-const mockStoredValues = new Map<string, string>();
-
-jest.mock("@react-native-async-storage/async-storage", () => ({
-    getItem: async (key: string) => mockStoredValues.get(key) ?? null,
-    setItem: async (key: string, value: string) => void mockStoredValues.set(key, value),
-    removeItem: async (key: string) => void mockStoredValues.delete(key),
-    getAllKeys: async () => [...mockStoredValues.keys()],
-}));
-jest.mock("@react-native-community/netinfo", () => ({
-    configure: jest.fn(),
-    addEventListener: (listener: (state: object) => void) => listener({ isConnected: false }),
-}));
-jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
-jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
-jest.mock("expo-localization", () => ({
-    getLocales: () => [{ languageTag: "en-GB" }],
-    getCalendars: () => [{ timeZone: "UTC" }],
-}));
-jest.mock("expo-location");
-jest.mock("expo-notifications", () => ({
-    setNotificationHandler: jest.fn(),
-    getAllScheduledNotificationsAsync: async () => [],
-    getPresentedNotificationsAsync: async () => [],
-}));
-jest.mock("expo-task-manager");
 jest.mock("./src/App", () => ({ App: "App" }));
 
 /** Evaluates the production entry in a new module registry, as a new process would, and renders nothing. */

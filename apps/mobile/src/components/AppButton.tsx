@@ -37,7 +37,7 @@ export function AppButton({
     const color = isDisabled ? "secondaryText" : enabledColor;
     return (
         <Touchable
-            aria-label={accessibilityLabel}
+            aria-label={accessibilityLabel ?? label}
             aria-busy={isLoading}
             disabled={isDisabled || isLoading}
             onPress={onPress}

@@ -37,7 +37,7 @@ export function ChoiceChip({
         <Touchable
             role={role}
             aria-checked={isSelected}
-            aria-label={accessibilityLabel}
+            aria-label={accessibilityLabel ?? label}
             disabled={isDisabled}
             onPress={onPress}
             style={[styles.chip, frame, isFlexible && styles.flexibleChip]}

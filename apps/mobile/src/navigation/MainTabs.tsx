@@ -10,6 +10,7 @@ import { HistoryScreen } from "../features/history/screens/HistoryScreen";
 import { HomeScreen } from "../features/home/screens/HomeScreen";
 import { ProfileScreen } from "../features/profile/screens/ProfileScreen";
 import { RaceScreen } from "../features/race/screens/RaceScreen";
+import { OpenShopButton } from "../features/shop/components/OpenShopButton";
 import { SosButton } from "../features/sos/components/SosButton";
 import { useColors } from "../theme/paperTheme";
 import { FONTS } from "../theme/tokens";
@@ -18,8 +19,8 @@ const TAB_BAR_HEIGHT = 58;
 
 type TabParams = Record<"Home" | "History" | "Race" | "Community" | "Profile", undefined>;
 
-const TABS: { name: keyof TabParams; component: () => ReactNode; icon: IconName }[] = [
-    { name: "Home", component: HomeScreen, icon: "home-variant" },
+const TABS: { name: keyof TabParams; component: () => ReactNode; icon: IconName; headerRight?: () => ReactNode }[] = [
+    { name: "Home", component: HomeScreen, icon: "home-variant", headerRight: () => <OpenShopButton /> },
     { name: "History", component: HistoryScreen, icon: "history" },
     { name: "Race", component: RaceScreen, icon: "flag-checkered" },
     { name: "Community", component: FeedScreen, icon: "account-group" },
@@ -53,13 +54,14 @@ export function MainTabs(_props: StaticScreenProps<NavigatorScreenParams<TabPara
                 tabBarStyle: { height: TAB_BAR_HEIGHT + useSafeAreaInsets().bottom },
             }}
         >
-            {TABS.map(({ name, component, icon }) => (
+            {TABS.map(({ name, component, icon, headerRight }) => (
                 <Tabs.Screen
                     key={name}
                     name={name}
                     component={component}
                     options={{
                         title: t(`common.tabs.${name}`),
+                        headerRight,
                         tabBarIcon: ({ focused }) => (
                             <AppIcon name={icon} size={24} color={focused ? "primary" : "secondaryText"} />
                         ),

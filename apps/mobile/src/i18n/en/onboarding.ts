@@ -32,7 +32,7 @@ export const onboarding = {
     background: {
         title: "Keep recording in your pocket",
         message:
-            "Choose “Always” or “Allow all the time”, so that recording goes on while your screen is locked. Lapwing follows you only while you record or share your location.",
+            "Choose “Always” or “Allow all the time”, so that recording goes on while your screen is locked. Lapwing follows you only while you record, race or share your location.",
         allow: "Allow always",
     },
     battery: {

@@ -23,7 +23,7 @@ export const settings = {
     recording: {
         title: "Recording",
         autoPause: "Auto-pause",
-        autoPauseHint: "Stops the clock while you stand still. Applies from your next activity.",
+        autoPauseHint: "Leaves stops out of your moving time and pace. Applies from your next activity.",
         batteryAdvice:
             "GPS in the background drains your battery. Charge up before a long outing, and turn off battery saver for Lapwing, as it can interrupt a recording.",
         openPhoneSettings: "Open phone settings",

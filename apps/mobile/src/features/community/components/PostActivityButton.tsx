@@ -11,7 +11,7 @@ export function PostActivityButton({ activityId }: Props): ReactNode {
     return (
         <AppButton
             label={t("community.post")}
-            variant="outlined"
+
             isFlexible
             onPress={() => navigation.navigate("Composer", { activityId })}
         />

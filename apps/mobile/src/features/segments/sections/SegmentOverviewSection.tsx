@@ -28,6 +28,7 @@ export function SegmentOverviewSection({ segment }: Props): ReactNode {
                     </AppText>
                 </Column>
                 <StatusChip label={t(`common.activityType.${type}`)} icon={ACTIVITY_ICONS[type]} tone="primary" />
+                {isOwn && <DeleteSegmentButton segmentId={id} />}
             </Row>
             <DirectedRouteMap label={t("segments.map")} polyline={polyline} height={220} />
             <ContentCard>
@@ -42,7 +43,6 @@ export function SegmentOverviewSection({ segment }: Props): ReactNode {
                     ]}
                 />
             </ContentCard>
-            {isOwn && <DeleteSegmentButton segmentId={id} />}
             <AppText role="heading" variant="cardTitle">
                 {t("segments.board")}
             </AppText>
