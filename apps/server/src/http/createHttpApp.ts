@@ -1,6 +1,5 @@
 import { promisify } from "node:util";
 import { routeContracts, type RouteContract, type RouteName } from "@lapwing/core";
-import compression from "compression";
 import cors from "cors";
 import express, { type Express, type Request, type RequestHandler } from "express";
 import helmet from "helmet";
@@ -13,7 +12,6 @@ import { createValidationError, HttpError } from "./HttpError";
 import type { RouteHandlers } from "./routeHandlers";
 
 const DEFAULT_MAX_BODY_BYTES = 32_000;
-const MIN_COMPRESSED_BYTES = 16_000;
 
 export function createHttpApp(context: ServerContext, handlers: RouteHandlers<typeof routeContracts>): Express {
     const app = express();
@@ -22,7 +20,6 @@ export function createHttpApp(context: ServerContext, handlers: RouteHandlers<ty
     app.use(createRequestLogger(context.logger));
     app.use(helmet({ crossOriginResourcePolicy: { policy: context.mediaResourcePolicy } }));
     app.use(cors({ origin: context.corsOrigins, maxAge: 600 }));
-    app.use(compression({ threshold: MIN_COMPRESSED_BYTES }));
 
     for (const [routeName, contract] of Object.entries<RouteContract>(routeContracts)) {
         // `handlers` is typed per route; this loop needs only their common shape.

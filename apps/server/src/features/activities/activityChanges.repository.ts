@@ -1,10 +1,12 @@
 import type { ActivityChanges } from "@lapwing/core";
-import { sql, type Insertable } from "kysely";
+import { sql, type Insertable, type Selectable } from "kysely";
 import type { Database } from "../../database/connection";
 import type { Tables } from "../../database/tables";
 import { convertActivityRow } from "./activities.repository";
 
 const CHANGE_PAGE_SIZE = 16;
+
+type ChangeRow = (Selectable<Tables["activities"]> | { type: null }) & Selectable<Tables["activityTombstones"]>;
 
 export async function insertTombstone(
     transaction: Database,
@@ -33,32 +35,18 @@ export async function listActivityChanges(
     afterChangeNumber: number,
 ): Promise<ActivityChanges> {
     // One statement reads both tables from one snapshot, so no change can commit unseen behind the page's last.
-    const changes = await database
-        .selectFrom(
-            database
-                .selectFrom("activityTombstones")
-                .select(["userId", "id", "changeNumber", "month"])
-                .unionAll(
-                    database
-                        .selectFrom("activities")
-                        .select(["userId", "id", "changeNumber", sql<null>`null::date`.as("month")]),
-                )
-                .as("changes"),
-        )
-        .selectAll()
-        .where("userId", "=", userId)
-        .where("changeNumber", ">", afterChangeNumber)
-        .orderBy("changeNumber")
-        .limit(CHANGE_PAGE_SIZE)
-        .execute();
-    const changedIds = changes.map(({ id }) => id);
-    const activityQuery = database.selectFrom("activities").selectAll().where("userId", "=", userId);
-    const rows =
-        changedIds.length > 0
-            ? await activityQuery.where("id", "in", changedIds).orderBy("changeNumber").execute()
-            : [];
+    const pageClauses = sql`WHERE user_id = ${userId} AND change_number > ${afterChangeNumber}
+        ORDER BY change_number LIMIT ${CHANGE_PAGE_SIZE}`;
+    const { rows: changes } = await sql<ChangeRow>`
+        (SELECT id, change_number, null::date AS month,
+                user_id, unranked_reason, type, started_at, ended_at, time_zone, stats, thumbnail_polylines
+            FROM activities ${pageClauses})
+        UNION ALL (SELECT id, change_number, month, null, null, null, null, null, null, null, null
+            FROM activity_tombstones ${pageClauses})
+        ORDER BY change_number LIMIT ${CHANGE_PAGE_SIZE}
+    `.execute(database);
     return {
-        activities: rows.map(convertActivityRow),
+        activities: changes.filter((change) => change.type !== null).map(convertActivityRow),
         deletions: changes.flatMap(({ id, month }) => (month ? [{ id, month }] : [])),
         lastChangeNumber: changes.at(-1)?.changeNumber ?? afterChangeNumber,
         hasMore: changes.length === CHANGE_PAGE_SIZE,

@@ -8,7 +8,7 @@ import {
     type SosFix,
     type Units,
 } from "@lapwing/core";
-import { formatDistanceStrict } from "date-fns";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import escapeHtml from "escape-html";
 import type { LiveShare } from "../liveShares.repository";
 import { renderDocument } from "./document";
