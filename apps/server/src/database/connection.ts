@@ -1,7 +1,8 @@
 import { SECOND_MS } from "@lapwing/core";
-import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import { Kysely } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
+import { resultCasePlugin, SnakeCaseDialect } from "./identifierCase";
 import type { Tables } from "./tables";
 
 /** The pool, or a transaction on it. Identifiers are camelCase in queries and snake_case in PostgreSQL. */
@@ -28,8 +29,5 @@ export function createPool(connectionString: string, logger: Logger, maxConnecti
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-    return new Kysely<Tables>({
-        dialect: new PostgresDialect({ pool }),
-        plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-    });
+    return new Kysely<Tables>({ dialect: new SnakeCaseDialect({ pool }), plugins: [resultCasePlugin] });
 }

@@ -8,11 +8,11 @@ export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 /** The sort key of a list that is ordered by a time, then by id. */
 export const timeCursorSchema = z.tuple([timeMsSchema, idSchema]);
 
-/** Builds a page from at most `PAGE_QUERY_LIMIT` rows. The cursor holds the sort key of its last row. */
-export function buildPage<Row>(rows: Row[], getSortKey: (row: Row) => unknown): Page<Row> {
-    const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+/** Builds a page from at most `pageSize + 1` rows. The cursor holds the sort key of its last row. */
+export function buildPage<Row>(rows: Row[], getSortKey: (row: Row) => unknown, pageSize = PAGE_SIZE): Page<Row> {
+    const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
     return {
-        items: rows.slice(0, PAGE_SIZE),
+        items: rows.slice(0, pageSize),
         nextCursor: lastRow ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString("base64url") : null,
     };
 }

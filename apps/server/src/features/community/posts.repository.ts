@@ -7,6 +7,9 @@ import { buildPage, PAGE_QUERY_LIMIT, parseCursor, timeCursorSchema } from "../.
 import { isUserVisibleTo } from "../friends/friends.repository";
 import { ATHLETE_JSON } from "../profile/users.repository";
 
+/** A post carries a route and fills about half a screen. */
+const FEED_PAGE_SIZE = 10;
+
 /** A condition on `posts`, joined with its author in `users`. */
 function isPostVisibleTo(viewerId: string): Expression<SqlBool> {
     return sql`(${isUserVisibleTo(viewerId)}
@@ -47,13 +50,17 @@ async function selectPosts(database: Database, viewerId: string, condition: Expr
         .where(condition)
         .orderBy("posts.createdAt", "desc")
         .orderBy("posts.id", "desc")
-        .limit(PAGE_QUERY_LIMIT)
+        .limit(FEED_PAGE_SIZE + 1)
         .execute();
     return rows.map(convertCreationTime);
 }
 
 export async function listPosts(database: Database, viewerId: string, cursor?: string): Promise<Page<Post>> {
-    return buildPage(await selectPosts(database, viewerId, isOlderThanCursor("posts", cursor)), getSortKey);
+    return buildPage(
+        await selectPosts(database, viewerId, isOlderThanCursor("posts", cursor)),
+        getSortKey,
+        FEED_PAGE_SIZE,
+    );
 }
 
 /** @throws HttpError 404 unless the post is visible to `viewerId`. */

@@ -21,7 +21,7 @@ export async function buildDuelViews(
     const users = await database
         .selectFrom("users")
         .select(["id", "displayName", "avatarKey", sql<boolean>`${isUserVisibleTo(userId)}`.as("isVisible")])
-        .where("id", "in", opponentIds)
+        .where("id", "in", [...new Set(opponentIds)])
         .where("deletedAt", "is", null)
         .execute();
 

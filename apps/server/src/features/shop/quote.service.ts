@@ -13,21 +13,30 @@ import { getVariantIds, selectAvailableQuantity } from "./stock.repository";
 
 type QuoteRequest = Shopper & { items: CartItem[]; destination?: ShippingDestination };
 
+type QuoteTerms = {
+    /** Null until the operator has set up the shop. */
+    currency: string | null;
+    isUnserved: boolean;
+    rates: { currency: string; priceMinor: number }[];
+};
+
+function getQuoteTerms(database: Database, { currency, destination }: QuoteRequest): Promise<QuoteTerms> {
+    const { countryCode = "", postalCode = "" } = destination ?? {};
+    return database
+        .selectNoFrom([
+            selectShopCurrency(currency).as("currency"),
+            sql<boolean>`EXISTS (SELECT FROM unserved_destinations
+                WHERE country_code = ${countryCode} AND starts_with(${postalCode}, postal_prefix))`.as("isUnserved"),
+            sql<QuoteTerms["rates"]>`ARRAY(SELECT json_build_object('currency', currency, 'priceMinor', price_minor)
+                FROM shipping_rates WHERE country_code = ${countryCode})`.as("rates"),
+        ])
+        .executeTakeFirstOrThrow();
+}
+
 /** @throws HttpError 409 when the processor or the shop does not serve the destination. */
-async function getShippingMinor(
-    database: Database,
-    { countryCode, postalCode }: ShippingDestination,
-    currency: string,
-): Promise<number> {
-    const isUnserved = sql<boolean>`EXISTS (SELECT FROM unserved_destinations
-        WHERE country_code = ${countryCode} AND starts_with(${postalCode}, postal_prefix))`;
-    const rates = await database
-        .selectFrom("shippingRates")
-        .select(["currency", "priceMinor", isUnserved.as("isUnserved")])
-        .where("countryCode", "=", countryCode)
-        .execute();
+function getShippingMinor({ currency, isUnserved, rates }: QuoteTerms, { countryCode }: ShippingDestination): number {
     const countryName = getCountryName(countryCode);
-    if (rates[0]?.isUnserved) {
+    if (isUnserved && rates[0]) {
         throw createConflictError(
             "destination_unserved",
             "destination is in unserved_destinations",
@@ -48,12 +57,11 @@ async function getShippingMinor(
 /** Computes every price and total. Creating an order calls it too, so the two cannot disagree. */
 export async function quoteCart(database: Database, request: QuoteRequest): Promise<CartQuote> {
     const { userId, items, destination } = request;
-    const { currency } = await database
-        .selectNoFrom(selectShopCurrency(request.currency).as("currency"))
-        .executeTakeFirstOrThrow();
+    const terms = await getQuoteTerms(database, request);
+    const { currency } = terms;
     if (!currency) throw createShopClosedError("shop_settings is empty");
 
-    const shippingMinor = destination ? await getShippingMinor(database, destination, currency) : 0;
+    const shippingMinor = destination ? getShippingMinor(terms, destination) : 0;
     const variants = await database
         .selectFrom("productVariants")
         .innerJoin("products", "products.id", "productVariants.productId")
