@@ -1,8 +1,5 @@
+import { CHROMIUM_OPTIONS } from "@lapwing/dev/server/browser";
 import { defineConfig } from "@playwright/test";
-import which from "which";
-
-const executablePath =
-    process.env.CHROMIUM_PATH ?? which.sync("chromium-browser", { nothrow: true }) ?? which.sync("chromium");
 
 export default defineConfig({
     testDir: "e2e",
@@ -17,9 +14,6 @@ export default defineConfig({
         timezoneId: "Europe/Berlin",
         actionTimeout: 30_000,
         screenshot: "only-on-failure",
-        launchOptions: {
-            executablePath,
-            args: ["--disable-background-networking", "--disable-component-update", "--disable-sync"],
-        },
+        launchOptions: CHROMIUM_OPTIONS,
     },
 });

@@ -1,10 +1,8 @@
-import { join } from "node:path";
+import { PAGE_DIRECTORY } from "@lapwing/dev/server/browser";
 import { startControlServer } from "@lapwing/dev/server/startControlServer";
 import { startDevBackend, type DevBackend } from "@lapwing/dev/server/startDevBackend";
 import { test as baseTest, expect } from "@playwright/test";
 import { PhonePage } from "./PhonePage";
-
-const PAGE_DIRECTORY = join(import.meta.dirname, "../../dev/dist");
 
 type Fixtures = { backend: DevBackend; pageUrl: string; phone: PhonePage; secondPhone: PhonePage };
 

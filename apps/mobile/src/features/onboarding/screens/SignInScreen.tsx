@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ScreenContainer } from "../../../components/ScreenContainer";
 import { useRecording } from "../../../store/recording.store";
 import { LiveActivityCard } from "../../recording/components/LiveActivityCard";
@@ -8,7 +7,6 @@ import { CodeFormSection } from "../sections/CodeFormSection";
 import { EmailFormSection } from "../sections/EmailFormSection";
 
 export function SignInScreen(): ReactNode {
-    const { t } = useTranslation();
     const recording = useRecording();
     const [{ email, isCodeSent }, setRequest] = useState({ email: "", isCodeSent: false });
     return (
